@@ -1,0 +1,10 @@
+/** The pure rules that the app and the server share. Nothing here imports zod. */
+
+export * from './accounts';
+export * from './catalog';
+export * from './countries';
+export * from './indicator';
+export * from './reports';
+export * from './text';
+export * from './time';
+export * from './wire';

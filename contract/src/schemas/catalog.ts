@@ -1,0 +1,77 @@
+/** Browsing and searching the catalogs. */
+
+import { z } from 'zod';
+import { CATEGORIES, QUERY_LIMIT, WEBSITE_QUERY_MINIMUM } from '../rules';
+import { countryCode, listOf, plainText } from './common';
+import { serviceEntry, serviceRow, websiteEntry, websiteRow } from './entries';
+import { status } from './status';
+
+const searchText = plainText.trim().max(QUERY_LIMIT, `must be at most ${QUERY_LIMIT} characters`);
+
+/** States are per country, so without one every row reads `unknown`. */
+export const optionalCountryQuery = z.object({ country: countryCode.optional() });
+
+export const servicesQuery = optionalCountryQuery.extend({
+  q: searchText.optional(),
+  category: z.enum(CATEGORIES).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{0,7}$/, 'must be the nextCursor of an earlier reply')
+    .optional(),
+});
+export type ServicesQuery = z.infer<typeof servicesQuery>;
+export const serviceList = listOf(serviceRow);
+
+export const websitesQuery = optionalCountryQuery.extend({
+  q: searchText.min(WEBSITE_QUERY_MINIMUM, `must be at least ${WEBSITE_QUERY_MINIMUM} characters`),
+});
+
+const checkable = z
+  .string()
+  .nullable()
+  .describe('The valid domain in the query, if the catalog lacks it');
+
+export const websiteResults = z.object({
+  service: serviceRow.nullable().describe('The service that owns the domain, to be offered first'),
+  items: z.array(websiteRow),
+  checkable,
+});
+export type WebsiteResults = z.infer<typeof websiteResults>;
+
+export const searchQuery = optionalCountryQuery.extend({
+  q: searchText.min(1, 'must not be empty'),
+});
+export const searchResults = z.object({
+  services: z.array(serviceRow),
+  websites: z.array(websiteRow),
+  checkable,
+});
+export type SearchResults = z.infer<typeof searchResults>;
+
+export const slugParams = z.object({ slug: searchText });
+export const domainParams = z.object({ domain: searchText });
+
+const statusIfAsked = status.nullable().describe('Null unless the request names a country');
+
+export const serviceDetail = serviceEntry.extend({ status: statusIfAsked });
+export type ServiceDetail = z.infer<typeof serviceDetail>;
+
+export const websiteDetail = websiteEntry.extend({
+  status: statusIfAsked,
+  service: serviceEntry.nullable().describe('The service that owns this domain'),
+});
+export type WebsiteDetail = z.infer<typeof websiteDetail>;
+
+export const domainCheck = z.object({
+  domain: plainText.max(2048, 'must be at most 2048 characters').describe('Any pasted text'),
+});
+
+export const trendingRow = serviceRow.extend({ hourCount: z.int() });
+export type TrendingRow = z.infer<typeof trendingRow>;
+
+export const home = z.object({
+  hasGuide: z.boolean().describe('False where picks are well-known services, for want of a guide'),
+  picks: z.array(serviceRow),
+  trending: z.array(trendingRow),
+});
+export type Home = z.infer<typeof home>;
