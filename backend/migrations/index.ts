@@ -1,0 +1,11 @@
+/** Every migration, in order. One that has been released is never edited. */
+
+import server from './001-server';
+import catalog from './002-catalog';
+import reports from './003-reports';
+
+export const MIGRATIONS: Record<string, string> = {
+  '001-server': server,
+  '002-catalog': catalog,
+  '003-reports': reports,
+};

@@ -1,0 +1,83 @@
+/** Assembles the HTTP side: the API under its prefix, and the sites around it. */
+
+import swagger from '@fastify/swagger';
+import { API_PREFIX, QUERY_LIMIT } from '@outage/contract';
+import fastify, { type FastifyReply } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { version } from '../../../package.json';
+import type { Backend } from '../backend';
+import { Refusal } from '../support/errors';
+import { BODY_LIMIT, errorHandler } from './errors';
+import { allowMetro, apiHeaders, guardApi } from './guards';
+import { createHttpServer } from './httpServer';
+import { ReplyCache } from './ReplyCache';
+import { ROUTES } from './routes';
+import { healthRoute } from './routes/server';
+import { serveSites } from './sites';
+import type { App } from './types';
+
+function acceptJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients name this type on every request, with or without a body.
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body: string, done) => (body === '' ? done(null) : parse(request, body, done)),
+  );
+}
+
+async function serveApi(api: App, backend: Backend, cache: ReplyCache): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Community Outage Status Checker', version },
+      servers: [{ url: API_PREFIX }],
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await guardApi(api, backend, cache);
+  api.decorateReply('shared', async function (this: FastifyReply, produce: () => Promise<object>) {
+    const { status, headers, body } = await cache.answer(
+      this.request.url,
+      this.request.headers,
+      produce,
+    );
+    return this.code(status).headers(headers).send(body) as never;
+  });
+  api.setNotFoundHandler(() => {
+    throw new Refusal('not_found', `There is no such route. See ${API_PREFIX}/openapi.json.`);
+  });
+  // Without this, the web app's catch-all would answer unknown API addresses with a page.
+  api.get('/*', { schema: { hide: true } }, (_request, reply) => reply.callNotFound());
+  for (const addRoutes of ROUTES) addRoutes(api, backend);
+}
+
+export async function buildApp(backend: Backend): Promise<App> {
+  const cache = new ReplyCache(backend.clock, () => apiHeaders(backend));
+  const onError = errorHandler(backend);
+  const app = fastify({
+    serverFactory: (route) => createHttpServer(route, cache),
+    trustProxy: backend.settings.trustProxy,
+    bodyLimit: BODY_LIMIT,
+    routerOptions: { maxParamLength: 10 * QUERY_LIMIT },
+    return503OnClosing: false,
+    frameworkErrors: onError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(onError);
+  acceptJson(app);
+  if (backend.local) await allowMetro(app);
+
+  healthRoute(app, backend);
+  await app.register((api: App) => serveApi(api, backend, cache), { prefix: API_PREFIX });
+  await app.register((sites: App) => serveSites(sites, backend));
+  return app;
+}

@@ -1,0 +1,47 @@
+/** Every failure becomes `{code, message}` here. */
+
+import { ERROR_STATUS, SECOND, type ErrorReply } from '@outage/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import type { Backend } from '../backend';
+import { Refusal } from '../support/errors';
+
+export const BODY_LIMIT = 16 * 1024;
+
+type ErrorHandler = (
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) => void;
+
+function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500, validationContext, message } = error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const faults = error.validation.map(({ instancePath, message }) => {
+      return `${instancePath.slice(1) || validationContext}: ${message}`;
+    });
+    return new Refusal('invalid_request', faults.slice(0, 5).join('; '));
+  }
+  if (statusCode === 413)
+    return new Refusal('too_large', `A body may have at most ${BODY_LIMIT} bytes.`);
+  if (statusCode === 415)
+    return new Refusal('unsupported_media_type', 'Send the body as application/json.');
+  return statusCode < 500 ? new Refusal('invalid_request', message) : undefined;
+}
+
+export function errorHandler({ clock, log }: Backend): ErrorHandler {
+  return (error, request, reply) => {
+    const refusal = asRefusal(error);
+    // The route's pattern, since the address itself may hold search text.
+    if (!refusal) log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    const { code, message, retryAfterMs } =
+      refusal ?? new Refusal('internal', 'The server failed. Try again.');
+    const body: ErrorReply = { code, message };
+    if (retryAfterMs !== undefined) {
+      body.retryAt = new Date(clock.now() + retryAfterMs).toISOString();
+      reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));
+    }
+    reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store').send(body);
+  };
+}

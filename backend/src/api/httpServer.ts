@@ -1,0 +1,26 @@
+/** The HTTP server under Fastify. It answers from the reply cache before any routing is paid for. */
+
+import { createServer, type RequestListener, type Server } from 'node:http';
+import { SECOND } from '@outage/contract';
+import type { ReplyCache } from './ReplyCache';
+
+const TIMEOUTS = {
+  headersTimeout: 10 * SECOND,
+  requestTimeout: 15 * SECOND,
+  connectionsCheckingInterval: SECOND,
+  // Longer than the minute for which proxies commonly reuse a connection.
+  keepAliveTimeout: 72 * SECOND,
+};
+/** For a client that stops reading its reply. */
+const SILENCE_TIMEOUT = 120 * SECOND;
+
+export function createHttpServer(route: RequestListener, cache: ReplyCache): Server {
+  const server = createServer(TIMEOUTS, (request, response) => {
+    const { method, url = '', headers } = request;
+    // A request from another origin has to pass the CORS rules.
+    const answer = method === 'GET' && !headers.origin && cache.replay(url, headers);
+    if (answer) response.writeHead(answer.status, answer.headers).end(answer.body);
+    else route(request, response);
+  });
+  return server.setTimeout(SILENCE_TIMEOUT);
+}

@@ -1,0 +1,57 @@
+/** Filing a report, and reading other people's. */
+
+import {
+  filedReport,
+  idParams,
+  newReport,
+  reportHeaders,
+  reportList,
+  reportsQuery,
+} from '@outage/contract';
+import type { Backend } from '../../backend';
+import { networkOf } from '../network';
+import type { App } from '../types';
+
+export function reportRoutes(api: App, { catalog, reports }: Backend): void {
+  api.post(
+    '/targets/:id/reports',
+    {
+      schema: {
+        summary: 'Report a problem',
+        params: idParams,
+        headers: reportHeaders,
+        body: newReport,
+        response: { 201: filedReport },
+      },
+      // The busiest write skips checking its own chart bar by bar.
+      serializerCompiler: () => JSON.stringify,
+    },
+    async (request, reply) => {
+      const filed = await reports.file(await catalog.entry(request.params.id), request.body, {
+        userId: null,
+        network: networkOf(request),
+        idempotencyKey: request.headers['idempotency-key'] ?? null,
+      });
+      return reply.code(201).send(filed);
+    },
+  );
+
+  api.get(
+    '/targets/:id/reports',
+    {
+      schema: {
+        summary: "The last day's newest reports in one country",
+        params: idParams,
+        querystring: reportsQuery,
+        response: { 200: reportList },
+      },
+    },
+    ({ params, query: { country, withNote = false } }, reply) =>
+      reply.shared(async () => {
+        const target = await catalog.entry(params.id);
+        return {
+          items: await reports.recent({ targetId: target.id, countryCode: country, withNote }),
+        };
+      }),
+  );
+}

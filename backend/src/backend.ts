@@ -1,0 +1,53 @@
+/** The composition root: builds every service from a database, a clock and the settings. */
+
+import type { Db } from './db/tables';
+import { openCatalog, type Catalog } from './services/catalog';
+import { Browse } from './services/catalog/browse';
+import { createInstallation, type Installation } from './services/installation';
+import { createReports, type Reports } from './services/reports';
+import { createStatuses, type Statuses } from './services/status';
+import { createStatusReader } from './services/status/statusReader';
+import { createUpkeep, type Upkeep } from './services/upkeep';
+import type { Settings } from './settings';
+import type { Clock } from './support/clock';
+import { keyedHash } from './support/keyedHash';
+import type { Logger } from './support/logger';
+
+export interface Setup {
+  settings: Settings;
+  /** For one person's own machine: sandbox billing, printed mail and Metro's origin. */
+  local: boolean;
+  /** The database holds simulated reports, and every reply says so. */
+  demo: boolean;
+  /** The build's output. */
+  assetsDir: string;
+  clock: Clock;
+  log: Logger;
+}
+
+export interface Backend extends Setup {
+  catalog: Catalog;
+  browse: Browse;
+  statuses: Statuses;
+  reports: Reports;
+  installation: Installation;
+  upkeep: Upkeep;
+}
+
+export async function composeBackend(db: Db, setup: Setup): Promise<Backend> {
+  const { settings, clock } = setup;
+  const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
+  const hash = keyedHash(secret);
+  const catalog = await openCatalog(db);
+  const readStatuses = createStatusReader();
+  const statuses = createStatuses(db, clock, readStatuses);
+  return {
+    ...setup,
+    catalog,
+    browse: new Browse(catalog, statuses),
+    statuses,
+    reports: createReports({ db, clock, hash, readStatuses }),
+    installation: createInstallation({ db, clock, catalog, contactEmail: settings.contactEmail }),
+    upkeep: createUpkeep(db, clock),
+  };
+}

@@ -1,0 +1,6 @@
+/** Every command, in the order that `--help` lists them. */
+
+import type { Command } from 'commander';
+import { addServe } from './serve';
+
+export const COMMANDS: ((program: Command) => void)[] = [addServe];

@@ -1,0 +1,38 @@
+/** What the commands share: their settings, their database, and how they fail. */
+
+import type { Setup } from '../backend';
+import type { Db } from '../db/tables';
+import { openDatabase } from '../openDatabase';
+import { readSettings } from '../settings';
+import { systemClock } from '../support/clock';
+import { OperatorError } from '../support/errors';
+import { createLogger } from '../support/logger';
+
+export function setupFromEnvironment(variables = process.env): Setup {
+  return {
+    settings: readSettings(variables),
+    local: false,
+    demo: false,
+    // The bundled command lies in the build's output folder.
+    assetsDir: import.meta.dirname,
+    clock: systemClock,
+    log: createLogger(),
+  };
+}
+
+export async function withDatabase(work: (db: Db, setup: Setup) => Promise<void>): Promise<void> {
+  const setup = setupFromEnvironment();
+  const db = await openDatabase(setup.settings, setup.assetsDir, setup.log);
+  try {
+    await work(db, setup);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** A fault of ours keeps its stack trace. The operator's own, or the system's, is one message. */
+export function exitWith(error: Error): never {
+  const isExpected = error instanceof OperatorError || 'syscall' in error;
+  console.error(isExpected ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,82 @@
+/** Opens the embedded database or a PostgreSQL server, behind the same driver and the same SQL. */
+
+import { join } from 'node:path';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { OperatorError, overloaded } from '../support/errors';
+import type { Logger } from '../support/logger';
+import { EngineSocket } from './embedded/EngineSocket';
+import { lockFolder } from './embedded/folderLock';
+import type { Db, Tables } from './tables';
+
+export interface Storage {
+  dataDir: string;
+  databaseUrl?: string;
+}
+
+interface Connections {
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+/** Past this many queries waiting for a connection, new ones are refused at once. */
+const WAITING_LIMIT = 500;
+
+function embedded(dataDir: string): Connections {
+  const unlock = lockFolder(dataDir);
+  let socket: EngineSocket | undefined;
+  const pool = new pg.Pool({
+    max: 1,
+    idleTimeoutMillis: 0,
+    user: 'postgres',
+    database: 'postgres',
+    ssl: false,
+    stream: () => (socket = new EngineSocket(join(dataDir, 'database'), socket)),
+  });
+  return {
+    pool,
+    async close() {
+      await pool.end();
+      await socket?.released;
+      unlock();
+    },
+  };
+}
+
+function server(connectionString: string): Connections {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
+  });
+  return { pool, close: () => pool.end() };
+}
+
+/** `destroy()` on the result closes everything. */
+export async function connect({ dataDir, databaseUrl }: Storage, log: Logger): Promise<Db> {
+  const { pool, close } = databaseUrl ? server(databaseUrl) : embedded(dataDir);
+  // The pool replaces a lost connection. Without listeners, the loss would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', (err) => log.error({ err }, 'database lost')));
+
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await close();
+    const place = databaseUrl ? 'the database at DATABASE_URL' : `the database in ${dataDir}`;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot open ${place}: ${message || code}`);
+  }
+
+  const bounded = {
+    connect: () =>
+      pool.waitingCount < WAITING_LIMIT ? pool.connect() : Promise.reject(overloaded()),
+    end: close,
+  };
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: bounded }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,21 @@
+/** Two engines on one folder would lose rows. The system drops this lock when its holder dies. */
+
+import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import { tryLock } from 'fs-native-extensions';
+import { OperatorError } from '../../support/errors';
+
+/** Returns the function that releases the folder. */
+export function lockFolder(folder: string): () => void {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const file = openSync(join(folder, 'lock'), 'a', 0o600);
+  if (!tryLock(file)) {
+    closeSync(file);
+    throw new OperatorError(
+      `The embedded database in ${folder} is in use by a running server or command. ` +
+        'Stop that first. Nothing was changed.',
+    );
+  }
+  chmodSync(folder, 0o700);
+  return () => closeSync(file);
+}

@@ -1,0 +1,50 @@
+/** The tables of migration 002. */
+
+import type { Category } from '@outage/contract';
+import type { Generated } from 'kysely';
+
+export interface ServiceTable {
+  id: string;
+  slug: string;
+  name: string;
+  category: Category;
+  countryCodes: string[];
+  domains: string[];
+  aliases: string[];
+  tier: number;
+  /** The place in the seed, which breaks ties within a tier. */
+  position: Generated<number>;
+  alertsEligible: boolean;
+  statusPageUrl: string | null;
+  iconPath: string | null;
+  active: Generated<boolean>;
+  /** Written by a curator, so that no seed changes it. */
+  curated: Generated<boolean>;
+}
+
+interface Website {
+  domain: string;
+  id: string;
+  rank: number | null;
+  /** False for a domain that is found by exact match only. */
+  suggested: boolean;
+}
+
+interface GuidePick {
+  countryCode: string;
+  position: number;
+  category: Category;
+  serviceId: string;
+}
+
+/** The countries whose picks a curator has set, so that no seed changes them. */
+interface CuratedGuide {
+  countryCode: string;
+}
+
+export interface CatalogTables {
+  services: ServiceTable;
+  websites: Website;
+  guidePicks: GuidePick;
+  curatedGuides: CuratedGuide;
+}

@@ -1,0 +1,64 @@
+/** The tables of migration 003. */
+
+import type { MeasuredState, ProblemType, TargetType } from '@outage/contract';
+import type { Generated } from 'kysely';
+
+interface Report {
+  id: string;
+  targetId: string;
+  createdAt: Date;
+  userId: string | null;
+  /** False once its network had used up its weight: charted, but not part of the indicator. */
+  counted: boolean;
+  voided: Generated<boolean>;
+  targetType: TargetType;
+  countryCode: string;
+  problemType: ProblemType;
+  deviceHash: string | null;
+  idempotencyKey: string | null;
+  note: string | null;
+}
+
+/** One row for each counted report from a public network, for as long as it is in the window. */
+interface NetworkReport {
+  networkTargetHash: string;
+  minute: number;
+}
+
+/** The problem columns are read by position only, in `status/bars.ts`. */
+interface ReportCount {
+  targetId: string;
+  countryCode: string;
+  /** Minutes since the epoch. */
+  minute: number;
+  total: number;
+  counted: number;
+}
+
+export interface SnapshotTable {
+  targetId: string;
+  countryCode: string;
+  windowStart: Date;
+  reportCount: number;
+  /** The window's reports before the cap on each network's weight. */
+  totalCount: number;
+  hourCount: number;
+  baseline: number;
+  state: MeasuredState;
+  computedAt: Date;
+}
+
+/** A change into `likely_outage` that alert dispatch has yet to take. */
+interface OutageStart {
+  targetId: string;
+  countryCode: string;
+  startedAt: Date;
+}
+
+export interface ReportTables {
+  reports: Report;
+  networkReports: NetworkReport;
+  reportCounts: ReportCount;
+  statusSnapshots: SnapshotTable;
+  outageStarts: OutageStart;
+}

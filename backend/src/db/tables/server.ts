@@ -1,0 +1,29 @@
+/** The tables of migration 001. */
+
+import type { CatalogSource } from '@outage/contract';
+import type { JSONColumnType } from 'kysely';
+
+/** Exactly one row. */
+interface Installation {
+  secret: string;
+  seedVersion: string | null;
+  catalogSources: JSONColumnType<CatalogSource[]>;
+  /** Rises with each change to services or guide picks, so that every process reloads them. */
+  servicesRevision: number;
+  /** Rises with each import of websites. */
+  websitesRevision: number;
+  websiteCount: number;
+  /** Rises when past counts change, so that every process drops the charts that it holds. */
+  countsRevision: number;
+  lastSweepAt: Date;
+}
+
+interface JobLease {
+  name: string;
+  dueAt: Date;
+}
+
+export interface ServerTables {
+  installation: Installation;
+  jobLeases: JobLease;
+}

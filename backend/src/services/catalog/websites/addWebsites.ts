@@ -1,0 +1,35 @@
+/** The one way into the websites table, which also keeps the count of its rows. */
+
+import { sql } from 'kysely';
+import type { Db } from '../../../db/tables';
+import { websiteId } from '../ids';
+
+export interface NewWebsite {
+  domain: string;
+  rank: number | null;
+  suggested: boolean;
+}
+
+/** The domains must be distinct. One already there keeps its best rank. Returns how many are new. */
+export async function addWebsites(db: Db, websites: NewWebsite[]): Promise<number> {
+  const { rows } = await sql<{ added: number }>`
+    with written as (
+      insert into websites as w (domain, id, rank, suggested)
+      select * from unnest(${websites.map(({ domain }) => domain)}::text[],
+        ${websites.map(({ domain }) => websiteId(domain))}::uuid[],
+        ${websites.map(({ rank }) => rank)}::int[],
+        ${websites.map(({ suggested }) => suggested)}::bool[])
+      order by 1
+      on conflict (domain) do update
+        set rank = least(w.rank, excluded.rank), suggested = w.suggested or excluded.suggested
+        where least(w.rank, excluded.rank) is distinct from w.rank
+          or excluded.suggested > w.suggested
+      returning xmax = 0 as is_new
+    ), tally as (
+      select count(*)::int as added from written where is_new
+    ), counted as (
+      update installation set website_count = website_count + added from tally where added > 0
+    )
+    select added from tally`.execute(db);
+  return rows[0]?.added ?? 0;
+}

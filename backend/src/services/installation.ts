@@ -1,0 +1,57 @@
+/** What a server says about itself. */
+
+import { stateAtAge, type About, type Health } from '@outage/contract';
+import { version } from '../../../package.json';
+import type { Db } from '../db/tables';
+import type { Clock } from '../support/clock';
+import { Refusal } from '../support/errors';
+import type { Catalog } from './catalog';
+
+export interface Installation {
+  /** Fails when the database does, or once the sweep is so late that states read Unknown. */
+  health(): Promise<Health>;
+  about(): Promise<About>;
+}
+
+interface Needs {
+  db: Db;
+  clock: Clock;
+  catalog: Catalog;
+  contactEmail?: string;
+}
+
+export function createInstallation({ db, clock, catalog, contactEmail }: Needs): Installation {
+  const row = db
+    .selectFrom('installation')
+    .select(['lastSweepAt', 'websiteCount', 'catalogSources']);
+
+  return {
+    async health() {
+      const { lastSweepAt, websiteCount } = await row.executeTakeFirstOrThrow().catch(() => {
+        throw new Refusal('unavailable', 'The database does not answer.');
+      });
+      if (stateAtAge('normal', clock.now() - lastSweepAt.getTime()) === 'unknown') {
+        throw new Refusal(
+          'unavailable',
+          `No sweep has finished since ${lastSweepAt.toISOString()}.`,
+        );
+      }
+      return {
+        lastSweepAt: lastSweepAt.toISOString(),
+        services: catalog.services.size,
+        websites: websiteCount,
+      };
+    },
+
+    async about() {
+      const { websiteCount, catalogSources } = await row.executeTakeFirstOrThrow();
+      return {
+        version,
+        contact: contactEmail ?? null,
+        services: catalog.services.size,
+        websites: websiteCount,
+        sources: catalogSources,
+      };
+    },
+  };
+}

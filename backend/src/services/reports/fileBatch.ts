@@ -1,0 +1,58 @@
+/** Files all the reports that arrived together, inside one transaction. */
+
+import type { FiledReport, Status } from '@outage/contract';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Db } from '../../db/tables';
+import { Refusal } from '../../support/errors';
+import { distinctPairs } from '../status/pairs';
+import { refreshSnapshots } from '../status/snapshots';
+import type { StatusReader } from '../status/statusReader';
+import { claimWeight } from './networkWeight';
+import { insertReports, type ReportRecord } from './records';
+import { Throttle } from './throttle';
+
+export interface Submission extends Omit<ReportRecord, 'id' | 'createdAt' | 'counted'> {
+  networkTargetHash: string | null;
+}
+
+type Accepted = Submission & ReportRecord;
+
+async function store(trx: Db, accepted: Accepted[], now: number): Promise<void> {
+  const hashes = accepted.map((record) => record.networkTargetHash);
+  const counted = await claimWeight(trx, hashes, now);
+  accepted.forEach((record, index) => (record.counted = counted[index] === true));
+  await insertReports(trx, accepted);
+  await refreshSnapshots(trx, distinctPairs(accepted), { now });
+}
+
+/** Needs the `reports` lock. Answers each submission at its own index. */
+export async function fileBatch(
+  trx: Db,
+  submissions: Submission[],
+  readStatuses: StatusReader,
+  now: number,
+): Promise<(FiledReport | Refusal)[]> {
+  const throttle = await Throttle.load(trx, submissions, now);
+  const createdAt = new Date(now).toISOString();
+  const accepted: Accepted[] = [];
+  const outcomes = submissions.map((submission) => {
+    const settled = throttle.firstTry(submission) ?? throttle.refusal(submission);
+    if (settled) return settled;
+    const record = { ...submission, id: timeOrderedId(), createdAt, counted: false };
+    throttle.remember(record);
+    accepted.push(record);
+    return record;
+  });
+  if (accepted.length > 0) await store(trx, accepted, now);
+
+  const answered = submissions.filter((_, index) => !(outcomes[index] instanceof Refusal));
+  const statuses = (answered.length > 0 ? await readStatuses(trx, answered, now) : []).values();
+  return outcomes.map((outcome) => {
+    if (outcome instanceof Refusal) return outcome;
+    const { id, problemType, note, createdAt } = outcome;
+    return {
+      report: { id, problemType, note, createdAt },
+      status: statuses.next().value as Status,
+    };
+  });
+}

@@ -1,0 +1,49 @@
+/** Turns many concurrent calls into few: each run takes all that arrived during the last one. */
+
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { overloaded } from './errors';
+
+export interface BatcherOptions<Input, Output> {
+  /** Answers each input at its own index. If it throws, every caller of that batch fails. */
+  run(inputs: Input[]): Promise<Output[]>;
+  batchLimit: number;
+  /** Past this many waiting calls, new ones are refused at once. */
+  queueLimit: number;
+}
+
+interface Call<Input, Output> {
+  input: Input;
+  resolve(output: Output): void;
+  reject(error: unknown): void;
+}
+
+export function batched<Input, Output>({
+  run,
+  batchLimit,
+  queueLimit,
+}: BatcherOptions<Input, Output>): (input: Input) => Promise<Output> {
+  const queue: Call<Input, Output>[] = [];
+  let draining = false;
+
+  async function drain(): Promise<void> {
+    draining = true;
+    while (queue.length > 0) {
+      await nextTurn();
+      const calls = queue.splice(0, batchLimit);
+      try {
+        const outputs = await run(calls.map((call) => call.input));
+        calls.forEach((call, index) => call.resolve(outputs[index] as Output));
+      } catch (error) {
+        for (const call of calls) call.reject(error);
+      }
+    }
+    draining = false;
+  }
+
+  return (input) =>
+    new Promise((resolve, reject) => {
+      if (queue.length >= queueLimit) throw overloaded();
+      queue.push({ input, resolve, reject });
+      if (!draining) void drain();
+    });
+}

@@ -1,0 +1,5 @@
+/** The embedded database has one connection, so large jobs reach it as many short statements. */
+
+export function* chunksOf<Item>(items: readonly Item[], size: number): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

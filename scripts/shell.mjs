@@ -1,0 +1,46 @@
+/** Running other programs. The scripts here use only Node's built-ins, since they run before any install. */
+
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export const ROOT = join(import.meta.dirname, '..');
+
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv }} Place */
+
+/**
+ * Starts a script under this Node, with `env` added to the environment.
+ * @param {string[]} args
+ * @param {Place} place
+ */
+export function startNode(args, { cwd = ROOT, env } = {}) {
+  const child = spawn(process.execPath, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
+  const passOn = (/** @type {NodeJS.Signals} */ signal) => child.kill(signal);
+  process.on('SIGINT', passOn).on('SIGTERM', passOn);
+  return child.once('exit', () => process.off('SIGINT', passOn).off('SIGTERM', passOn));
+}
+
+/**
+ * Runs a script to its end. If it fails, so does this process.
+ * @param {Parameters<typeof startNode>} call
+ */
+export async function runNode(...call) {
+  const [code] = await once(startNode(...call), 'exit');
+  if (code !== 0) process.exit(code ?? 1);
+}
+
+/** @param {string} path An installed package's script. */
+export const installed = (path) => join(ROOT, 'node_modules', path);
+
+export const TSX = ['--import', 'tsx'];
+export const EXPO = installed('expo/bin/cli');
+export const CLI = join(ROOT, 'dist/cli.mjs');
+
+/** The checkout's scripts keep their data in the checkout, unless told otherwise. */
+export const DATA_ENV = { DATA_DIR: process.env.DATA_DIR || join(ROOT, '.data') };

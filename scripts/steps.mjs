@@ -1,0 +1,132 @@
+/** The build's steps. Each writes its output to `dist/`, and runs again only when its inputs change. */
+
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { EXPO, EXPO_ENV, ROOT, TSX, installed, runNode } from './shell.mjs';
+
+const DIST = join(ROOT, 'dist');
+const STAMPS = join(ROOT, '.cache/build');
+const NOT_AN_INPUT = /^(node_modules|dist|test|\..*|.*\.test\.tsx?)$/;
+
+/**
+ * @param {string} path
+ * @param {RegExp} [skipped]
+ * @returns {Promise<string[]>}
+ */
+async function filesUnder(path, skipped) {
+  if (!(await stat(path)).isDirectory()) return [path];
+  const names = (await readdir(path)).filter((name) => !skipped?.test(name)).sort();
+  return (await Promise.all(names.map((name) => filesUnder(join(path, name), skipped)))).flat();
+}
+
+/**
+ * Builds a site beside its place, compresses it and then moves it, so that no half of one is served.
+ * @param {string} name
+ * @param {(folder: string) => Promise<void>} build
+ */
+async function buildSite(name, build) {
+  const draft = join(STAMPS, `${name}-${process.pid}`);
+  await build(draft);
+  const files = (await filesUnder(draft)).filter((file) => /\.(js|css|html|ttf|ico)$/.test(file));
+  await Promise.all(
+    files.map(async (file) => {
+      const bytes = await readFile(file);
+      await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+    }),
+  );
+  await rm(join(DIST, name), { recursive: true, force: true });
+  await rename(draft, join(DIST, name));
+}
+
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { cli: 'backend/src/cli/main.ts', engine: 'backend/src/db/embedded/engine.mjs' },
+    outdir: DIST,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    external: Object.keys(dependencies),
+  });
+}
+
+/** @type {Record<string, { inputs: string[], output: string, run: () => Promise<void> }>} */
+const STEPS = {
+  catalog: {
+    inputs: [
+      'backend/seeds',
+      ...['domain', 'fold'].map((name) => `backend/src/services/catalog/${name}.ts`),
+    ],
+    output: 'catalog.json',
+    run: () => runNode([...TSX, 'backend/seeds/build.ts', join(DIST, 'catalog.json')]),
+  },
+  server: {
+    inputs: ['backend/src', 'backend/migrations', 'package.json'],
+    output: 'cli.mjs',
+    run: bundleServer,
+  },
+  web: {
+    inputs: ['mobile'],
+    output: 'web',
+    run: () =>
+      buildSite('web', (folder) =>
+        runNode([EXPO, 'export', '--platform', 'web', '--output-dir', folder], {
+          cwd: join(ROOT, 'mobile'),
+          // The web app talks to the server that it came from.
+          env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: '' },
+        }),
+      ),
+  },
+  admin: {
+    inputs: ['admin'],
+    output: 'admin',
+    run: () =>
+      buildSite('admin', (folder) =>
+        runNode(
+          [installed('vite/bin/vite.js'), 'build', '--outDir', folder, '--logLevel', 'warn'],
+          {
+            cwd: join(ROOT, 'admin'),
+          },
+        ),
+      ),
+  },
+};
+
+/** @param {string[]} inputs */
+async function fingerprint(inputs) {
+  const hash = createHash('sha1');
+  for (const input of [...inputs, 'contract/src', 'package-lock.json', 'scripts/steps.mjs']) {
+    for (const file of await filesUnder(join(ROOT, input), NOT_AN_INPUT)) {
+      hash.update(file).update(await readFile(file));
+    }
+  }
+  return hash.digest('hex');
+}
+
+/** @param {string} name */
+async function buildStep(name) {
+  const step = STEPS[name];
+  if (!step) throw new Error(`The build steps are ${Object.keys(STEPS).join(', ')}.`);
+  const stamp = join(STAMPS, name);
+  const current = await fingerprint(step.inputs);
+  const built = existsSync(join(DIST, step.output)) && existsSync(stamp);
+  if (built && (await readFile(stamp, 'utf8')) === current) return;
+  console.log(`Building the ${name}...`);
+  await step.run();
+  await writeFile(stamp, current);
+}
+
+export async function build(names = Object.keys(STEPS).filter((name) => name !== 'admin')) {
+  await mkdir(STAMPS, { recursive: true });
+  await mkdir(DIST, { recursive: true });
+  await Promise.all(names.map(buildStep));
+}
