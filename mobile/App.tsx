@@ -1,0 +1,41 @@
+/** The providers around the app, and the splash that stays until the device's data is read. */
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Column, ToastOutlet } from './src/components/ui';
+import { useStartup } from './src/hooks/useStartup';
+import './src/i18n';
+import { RootStack } from './src/navigation/RootStack';
+import { queryClient } from './src/services/queryClient';
+import { usePreferences } from './src/stores/preferences';
+import { ThemeProvider, useTypefaces } from './src/theme';
+
+export function App(): ReactElement | null {
+  const started = useStartup();
+  const typefacesSettled = useTypefaces();
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  const ready = started && typefacesSettled;
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider appearance={appearance}>
+            <Column>
+              <RootStack />
+              <ToastOutlet />
+            </Column>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,8 @@
+/** The entry point on every platform. */
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from './App';
+
+void preventAutoHideAsync();
+registerRootComponent(App);

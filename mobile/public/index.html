@@ -1,0 +1,56 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="description" content="See whether others have the same problem with a service." />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #ffffff;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: -2px;
+      }
+      /* A field shows focus by its own outline. */
+      input:focus-visible,
+      textarea:focus-visible,
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* The splash, until the script has loaded. */
+      #root:empty::before {
+        content: '%WEB_TITLE%';
+        margin: auto;
+        color: #858585;
+        font:
+          700 22px system-ui,
+          sans-serif;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0a0a0a;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,34 @@
+/** "Check this domain anyway": makes an entry for a valid domain that the catalog lacks. */
+
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDomainCheck } from '../hooks/useCatalog';
+import { useOpenEntry } from '../navigation/useAppNavigation';
+import { Button, Card, Stack, Type } from './ui';
+
+export function DomainOffer({
+  domain,
+  country,
+}: {
+  domain: string;
+  country: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenEntry(country);
+  const check = useDomainCheck();
+  return (
+    <Card>
+      <Stack gap={4}>
+        <Type variant="title">{t('search.unlisted', { domain })}</Type>
+        <Type tone="softInk">{t('search.unlistedText')}</Type>
+      </Stack>
+      <Button
+        compact
+        kind="solid"
+        label={t('search.check')}
+        busy={check.isPending}
+        onPress={() => check.mutate(domain, { onSuccess: open })}
+      />
+    </Card>
+  );
+}

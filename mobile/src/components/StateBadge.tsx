@@ -1,0 +1,44 @@
+/** A state as an icon and a word, so that colour is never the only sign. */
+
+import type { State } from '@outage/contract/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { outlineOf, RADII, useTheme, washOf, type Tone } from '../theme';
+import { Icon, Type, type IconName } from './ui';
+
+export const STATE_LOOKS: Record<State, { icon: IconName; tone: Tone }> = {
+  normal: { icon: 'checkCircle', tone: 'good' },
+  elevated: { icon: 'rising', tone: 'caution' },
+  likely_outage: { icon: 'warning', tone: 'bad' },
+  unknown: { icon: 'question', tone: 'softInk' },
+};
+
+export function StateBadge({ state, large }: { state: State; large?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { icon, tone } = STATE_LOOKS[state];
+  const wash = { backgroundColor: washOf(colors[tone]), borderColor: outlineOf(colors[tone]) };
+  return (
+    <View style={[styles.badge, large && styles.large, wash]}>
+      <Icon name={icon} size={large ? 18 : 13} tone={tone} bold />
+      <Type variant={large ? 'verdict' : 'badge'} tone={tone}>
+        {t(`state.${state}`)}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: 5,
+    borderWidth: 1,
+    borderRadius: RADII.tag,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+  },
+  large: { gap: 8, borderRadius: RADII.compact, paddingHorizontal: 12, paddingVertical: 6 },
+});

@@ -1,0 +1,90 @@
+/** The app's icons, imported one by one so that the rest of Lucide stays out of the bundle. */
+
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Bug from 'lucide-react-native/icons/bug';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Earth from 'lucide-react-native/icons/earth';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LogIn from 'lucide-react-native/icons/log-in';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Network from 'lucide-react-native/icons/network';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme, type Tone } from '../../theme';
+
+const GLYPHS = {
+  alert: CircleAlert,
+  back: ArrowLeft,
+  bookmark: Bookmark,
+  bug: Bug,
+  card: CreditCard,
+  check: Check,
+  checkCircle: CircleCheck,
+  chevron: ChevronRight,
+  close: X,
+  earth: Earth,
+  external: ExternalLink,
+  globe: Globe,
+  history: History,
+  home: House,
+  info: Info,
+  logIn: LogIn,
+  more: Ellipsis,
+  network: Network,
+  pin: MapPin,
+  plus: Plus,
+  question: CircleQuestionMark,
+  refresh: RefreshCw,
+  rising: TrendingUp,
+  search: Search,
+  serverOff: CloudOff,
+  settings: Settings,
+  share: Share2,
+  sunMoon: SunMoon,
+  tip: Lightbulb,
+  warning: TriangleAlert,
+  wifiOff: WifiOff,
+};
+
+export type IconName = keyof typeof GLYPHS;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  bold?: boolean;
+}
+
+/** Always decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, tone = 'softInk', bold = false }: Props): ReactElement {
+  const { colors } = useTheme();
+  const Glyph = GLYPHS[name];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[tone]} strokeWidth={bold ? 1.9 : 1.6} />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+/** A row of a list: something at the left, a title over metadata, and a badge or a chevron. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Touch } from './Touch';
+import { Type } from './Type';
+
+/** With less room than this for the title, what trails it moves underneath. */
+const TITLE_ROOM = 76;
+
+interface Props {
+  title: string;
+  meta?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  chevron?: boolean;
+  spokenLabel?: string;
+  onPress?: () => void;
+}
+
+export function ListRow(props: Props): ReactElement {
+  const { title, meta, leading, trailing, chevron, spokenLabel, onPress } = props;
+  const { textScale } = useTheme();
+  const content = (
+    <Stack row gap={SPACING.row} style={styles.row}>
+      {leading}
+      <Stack spread fill>
+        <View style={[styles.text, { flexBasis: TITLE_ROOM * textScale ** 2 }]}>
+          <Type variant="strong">{title}</Type>
+          {meta !== undefined && (
+            <Type variant="micro" tone="quietInk">
+              {meta}
+            </Type>
+          )}
+        </View>
+        {trailing}
+      </Stack>
+      {chevron && <Icon name="chevron" size={16} tone="quietInk" />}
+    </Stack>
+  );
+  if (!onPress) return content;
+  return (
+    <Touch aria-label={spokenLabel} onPress={onPress}>
+      {content}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.row, minHeight: 52 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

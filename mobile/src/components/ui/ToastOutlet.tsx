@@ -1,0 +1,43 @@
+/** Where toasts appear. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { SPACING, useTheme } from '../../theme';
+import type { IconName } from './Icon';
+import { Notice } from './Notice';
+
+/** Clears a footer or the tab bar. */
+const ABOVE_FOOTER = 90;
+
+function toastWith(icon: IconName): ToastConfig[string] {
+  return function render({ isVisible, text1 = '', text2 }: ToastConfigParams<unknown>) {
+    if (!isVisible) return null;
+    return (
+      <View style={styles.toast}>
+        <Notice icon={icon} title={text1} text={text2} />
+      </View>
+    );
+  };
+}
+
+const CONFIG: ToastConfig = { success: toastWith('check'), error: toastWith('alert') };
+
+export function ToastOutlet(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { reducedMotion } = useTheme();
+  return (
+    <Toast
+      config={CONFIG}
+      topOffset={insets.top + SPACING.row}
+      bottomOffset={insets.bottom + ABOVE_FOOTER}
+      visibilityTime={5000}
+      animationConfig={{ type: 'timing', duration: reducedMotion ? 0 : 180 }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', paddingHorizontal: SPACING.margin },
+});

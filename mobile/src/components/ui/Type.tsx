@@ -1,0 +1,36 @@
+/** All text: one step of the type scale in one tone of the palette. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { GROWTH_LIMITS, textStyle, useTheme, type Tone, type Variant } from '../../theme';
+import { webOnly } from './webOnly';
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  /** Marks the text as a heading of this level. */
+  level?: 1 | 2;
+}
+
+export function Type({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  style,
+  ...text
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={level && 'heading'}
+      {...webOnly({ 'aria-level': level })}
+      maxFontSizeMultiplier={GROWTH_LIMITS[variant]}
+      style={[styles.text, textStyle(variant), { color: colors[tone] }, style]}
+      {...text}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+/** How catalog entries are named in links, and drawn without a logo. */
+
+import type { Entry } from '@outage/contract';
+import type { TargetType } from '@outage/contract/rules';
+
+/** What a link knows of an entry: a service's slug or a website's domain. */
+export interface Address {
+  type: TargetType;
+  name: string;
+}
+
+export function addressOf(entry: Entry): Address {
+  return { type: entry.type, name: entry.type === 'service' ? entry.slug : entry.domain };
+}
+
+export function hasAddress(entry: Entry, address: Address): boolean {
+  const { type, name } = addressOf(entry);
+  return type === address.type && name === address.name;
+}
+
+export function initialsOf(entry: Entry): string {
+  const words = entry.type === 'service' ? entry.name.split(/[\s-]+/) : [entry.name];
+  const [first = [], second] = words
+    .map((word) => Array.from(word.replace(/[!-/:-@[-`{-~]/g, '')))
+    .filter((letters) => letters.length > 0);
+  const letters = second ? [first[0], second[0]] : first.slice(0, 2);
+  return letters.join('').toUpperCase();
+}

@@ -1,0 +1,45 @@
+/** What a request to the server can come to: a stamped reply, or one kind of failure. */
+
+import type { ErrorCode } from '@outage/contract/rules';
+
+export interface Stamp {
+  /** When the reply arrived, by the device's clock. */
+  fetchedAt: number;
+  /** When the reply left, by the server's clock. */
+  servedAt: number;
+}
+
+export interface Reply<Body> extends Stamp {
+  body: Body;
+}
+
+export type FailureKind =
+  /** The device has no network. */
+  | 'offline'
+  /** It has one, but the connection failed or something other than our server answered. */
+  | 'unreachable'
+  | 'timeout'
+  /** A 5xx. */
+  | 'server'
+  /** A 429. */
+  | 'throttled'
+  /** Any other 4xx. */
+  | 'refused';
+
+export class RequestFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    readonly code?: ErrorCode,
+    readonly retryAt?: string,
+  ) {
+    super(code ?? kind);
+  }
+}
+
+/** One resource as a screen sees it. A failed refresh leaves the last reply in place. */
+export interface Read<Body = unknown> {
+  reply: Reply<Body> | undefined;
+  failure: RequestFailure | null;
+  busy: boolean;
+  refresh: () => Promise<unknown>;
+}

@@ -1,0 +1,30 @@
+/** Raises toasts, and words the failure of any write. */
+
+import Toast from 'react-native-toast-message';
+import type { RequestFailure } from '../domain/reads';
+import { i18n } from '../i18n';
+import { formatMoment } from '../i18n/format';
+
+export function toastSuccess(title: string): void {
+  Toast.show({ type: 'success', position: 'bottom', text1: title });
+}
+
+/** At the top, where it leaves an open sheet and the keyboard clear. */
+export function toastProblem(title: string, text?: string): void {
+  Toast.show({ type: 'error', position: 'top', text1: title, text2: text });
+}
+
+function toastThrottle({ code, retryAt }: RequestFailure): void {
+  const reason = code === 'daily_limit' ? 'failure.dailyLimit' : 'failure.retryAt';
+  toastProblem(
+    i18n.t(code === 'too_many_attempts' ? 'failure.tooManyAttempts' : 'failure.alreadyReported'),
+    retryAt && i18n.t(reason, { time: formatMoment(retryAt) }),
+  );
+}
+
+/** `reassurance` says what became of the user's input. */
+export function toastFailure(failure: RequestFailure, reassurance = ''): void {
+  if (failure.kind === 'throttled') return toastThrottle(failure);
+  const text = `${i18n.t(`failure.${failure.kind}.text`)} ${reassurance}`.trim();
+  toastProblem(i18n.t(`failure.${failure.kind}.title`), text);
+}

@@ -1,0 +1,37 @@
+/** Everything that Detail knows of an entry, from its one request or from the row that led there. */
+
+import type { Entry, ServiceEntry, Status } from '@outage/contract';
+import { useEffect } from 'react';
+import { hasAddress, type Address } from '../domain/entries';
+import { readingOf } from '../domain/freshness';
+import type { Read } from '../domain/reads';
+import { catalogApi } from '../services/catalogApi';
+import { rememberEntry, useRecents } from '../stores/recents';
+import { useBadge, type ShownBadge } from './useBadge';
+import { useRead } from './useRead';
+
+export interface EntryDetail {
+  read: Read;
+  entry: Entry | undefined;
+  badge: ShownBadge | undefined;
+  status: Status | undefined;
+  /** For a website: the service that it belongs to. */
+  owner: ServiceEntry | undefined;
+}
+
+export function useDetail(address: Address, country: string): EntryDetail {
+  const read = useRead(catalogApi.detail(address, country));
+  const { reply } = read;
+  const detail = reply?.body;
+  const status = detail?.status ?? undefined;
+  const opened = useRecents(({ entries }) => entries.find((entry) => hasAddress(entry, address)));
+  const entry = detail ?? opened;
+  const badge = useBadge(entry?.id ?? '', country, reply && status && readingOf(status, reply));
+
+  useEffect(() => {
+    if (detail) rememberEntry(detail);
+  }, [detail]);
+
+  const owner = (detail?.type === 'website' && detail.service) || undefined;
+  return { read, entry, badge, status, owner };
+}

@@ -1,0 +1,12 @@
+/** A service's logo as SVG text, once it has arrived. */
+
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { fetchLogo } from '../services/logos';
+
+export function useLogo(path: string | null): string | undefined {
+  return useQuery({
+    queryKey: [path],
+    queryFn: path ? () => fetchLogo(path) : skipToken,
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+  }).data;
+}

@@ -1,0 +1,13 @@
+/** A refresh that the user asked for. Unlike the ones every minute, it shows a spinner. */
+
+import { useState } from 'react';
+import type { Read } from '../domain/reads';
+
+export function usePull(reads: Read[]): { refreshing: boolean; onRefresh: () => void } {
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh(): void {
+    setRefreshing(true);
+    void Promise.all(reads.map((read) => read.refresh())).then(() => setRefreshing(false));
+  }
+  return { refreshing, onRefresh };
+}

@@ -1,0 +1,71 @@
+/** Reads a resource for as long as its screen is in front: cached first, then kept fresh. */
+
+import type { List } from '@outage/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Read, Reply, Stamp } from '../domain/reads';
+import { queryFor } from '../services/queryClient';
+import type { Resource } from '../services/resource';
+
+function readOf<Body>(query: UseQueryResult<Reply<Body>>): Read<Body> {
+  return {
+    reply: query.data,
+    failure: query.error,
+    busy: query.isFetching,
+    refresh: async () => query.isEnabled && query.refetch(),
+  };
+}
+
+export function useRead<Body>(resource: Resource<Body>, enabled = true): Read<Body> {
+  const query = useQuery({
+    ...queryFor(resource),
+    enabled,
+    subscribed: useIsFocused(),
+    // While someone types, the last results stay until the next ones arrive.
+    placeholderData: resource.transient && enabled ? keepPreviousData : undefined,
+  });
+  return readOf(query);
+}
+
+export interface PagedRead<Item> {
+  reads: Read[];
+  /** Undefined until the first page is there. */
+  rows: { item: Item; stamp: Stamp }[] | undefined;
+  loadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** Each page is a resource of its own, so it is cached and stamped like any other. */
+export function usePagedRead<Item extends { id: string }>(
+  pageAt: (cursor?: string) => Resource<List<Item>>,
+  enabled = true,
+): PagedRead<Item> {
+  const { url } = pageAt();
+  const [opened, setOpened] = useState({ url, cursors: [] as string[] });
+  const cursors = opened.url === url ? opened.cursors : [];
+
+  const first = useRead(pageAt(), enabled);
+  const later = useQueries({
+    queries: cursors.map((cursor) => ({ ...queryFor(pageAt(cursor)), enabled })),
+    subscribed: useIsFocused(),
+  }).map(readOf);
+  const pages = [first, ...later];
+
+  // An entry can move between pages that were read at different times.
+  const rows = new Map<string, { item: Item; stamp: Stamp }>();
+  for (const { reply } of pages) {
+    reply?.body.items.forEach((item) => rows.set(item.id, { item, stamp: reply }));
+  }
+  const last = later.at(-1) ?? first;
+  const next = last.reply?.body.nextCursor;
+
+  return {
+    reads: pages,
+    rows: first.reply && [...rows.values()],
+    loadingMore: last !== first && !last.reply && last.busy,
+    loadMore() {
+      if (next !== undefined) setOpened({ url, cursors: [...cursors, next] });
+    },
+  };
+}

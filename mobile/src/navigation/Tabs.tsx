@@ -1,0 +1,29 @@
+/** The four tabs. */
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MyServicesScreen } from '../screens/saved/MyServicesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabRoutes } from './routes';
+import { TabStrip } from './TabStrip';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Navigator
+      backBehavior="history"
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
+      <Screen name="Home" component={HomeScreen} />
+      <Screen name="Explore" component={ExploreScreen} />
+      <Screen name="MyServices" component={MyServicesScreen} />
+      <Screen name="Settings" component={SettingsScreen} />
+    </Navigator>
+  );
+}

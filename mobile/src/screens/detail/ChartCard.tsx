@@ -1,0 +1,81 @@
+/** The 24-hour chart, with the time and count of the bar under the finger. */
+
+import type { Chart } from '@outage/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, Section, Stack, Type } from '../../components/ui';
+import { barStart, CURRENT_BAR } from '../../domain/chart';
+import { formatTime } from '../../i18n/format';
+import { SIZES, SPACING, useTheme } from '../../theme';
+import { ChartBars } from './ChartBars';
+import { chartLayout } from './chartLayout';
+import { ChartScrubber } from './ChartScrubber';
+
+/** The chart library pads its drawing, so it may reach this far into the card's padding. */
+const BLEED = 10;
+
+export function ChartCard({ chart }: { chart: Chart }): ReactElement {
+  const { t } = useTranslation();
+  const { colors, textScale } = useTheme();
+  const [picked, setPicked] = useState<number>();
+  // Derived rather than measured, so that the bars are there in the first frame.
+  const column = Math.min(useWindowDimensions().width, SIZES.column);
+  const width = column - 2 * (SPACING.margin + SPACING.card + 1 - BLEED);
+  const labelSize = 10 * Math.min(textScale, 1.3);
+
+  const bar = picked ?? CURRENT_BAR;
+  const from = formatTime(barStart(chart, bar));
+  const span =
+    bar === CURRENT_BAR
+      ? t('chart.spanToNow', { from })
+      : t('chart.span', { from, to: formatTime(barStart(chart, bar + 1)) });
+  const figures = t('chart.figures', {
+    count: chart.counts[bar] ?? 0,
+    usual: chart.usual[bar] ?? 0,
+  });
+  const unusual = chart.unusual.find((entry) => entry.bar === bar);
+  const spoken = [span, figures, unusual && t(`state.${unusual.state}`)].filter(Boolean).join(', ');
+
+  return (
+    <Card style={styles.card}>
+      <Section
+        label={t('chart.label')}
+        aside={
+          <Stack row gap={6} aria-hidden>
+            <Stack row gap={2}>
+              {[0, 1, 2].map((dash) => (
+                <View key={dash} style={[styles.dash, { backgroundColor: colors.accent }]} />
+              ))}
+            </Stack>
+            <Type variant="micro" tone="accent">
+              {t('chart.usual')}
+            </Type>
+          </Stack>
+        }
+      />
+      <View style={styles.drawing}>
+        <ChartBars chart={chart} width={width} labelSize={labelSize} />
+        <ChartScrubber
+          plot={chartLayout(chart, width, labelSize).plot}
+          picked={picked}
+          onPick={setPicked}
+          label={t('chart.scrubber')}
+          valueText={spoken}
+        />
+      </View>
+      <Stack spread aria-hidden>
+        <Type variant="small" tone="softInk">
+          {span}
+        </Type>
+        <Type variant="badge">{figures}</Type>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  dash: { width: 4, height: 1.5 },
+  drawing: { marginHorizontal: -BLEED },
+});

@@ -1,0 +1,72 @@
+/** Detail once the entry is known: the answer first, then the evidence. */
+
+import type { Entry } from '@outage/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loading } from '../../components/Awaiting';
+import { BackRow } from '../../components/BackRow';
+import { kindKey } from '../../components/EntryItem';
+import { LogoTile } from '../../components/LogoTile';
+import { Page } from '../../components/Page';
+import { Button, IconButton, Placeholder, ScreenHeader, ScreenScroll } from '../../components/ui';
+import { shareEntry } from '../../hooks/shareEntry';
+import type { EntryDetail } from '../../hooks/useDetail';
+import { usePull } from '../../hooks/usePull';
+import { useNotes } from '../../hooks/useReports';
+import { countryName } from '../../i18n/countryName';
+import { ChartCard } from './ChartCard';
+import { Elsewhere } from './Elsewhere';
+import { ProblemBreakdown } from './ProblemBreakdown';
+import { ProblemForm } from './ProblemForm';
+import { RecentNotes } from './RecentNotes';
+import { StatusCard } from './StatusCard';
+
+interface Props extends EntryDetail {
+  entry: Entry;
+  country: string;
+}
+
+export function EntryPage({ entry, country, read, badge, status, owner }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [reporting, setReporting] = useState(false);
+  const notes = useNotes(entry.id, country);
+  const reads = [read, notes.read];
+  const failed = read.failure !== null;
+
+  return (
+    <Page
+      reads={reads}
+      footer={<Button label={t('detail.report')} onPress={() => setReporting(true)} />}
+      sheet={
+        reporting && (
+          <ProblemForm entry={entry} country={country} onClose={() => setReporting(false)} />
+        )
+      }
+    >
+      <BackRow>
+        <IconButton
+          icon="share"
+          label={t('detail.share')}
+          onPress={() => void shareEntry(entry, country)}
+        />
+      </BackRow>
+      <ScreenScroll prose pull={usePull(reads)}>
+        <ScreenHeader
+          leading={<LogoTile entry={entry} size={56} />}
+          label={`${t(kindKey(entry))} · ${countryName(country)}`}
+          heading={entry.name}
+        />
+        <StatusCard entry={entry} country={country} badge={badge} status={status} failed={failed} />
+        <Elsewhere owner={owner} country={country} />
+        {status && <ChartCard chart={status.chart} />}
+        {!status && !failed && (
+          <Loading>
+            <Placeholder height={230} />
+          </Loading>
+        )}
+        {status && <ProblemBreakdown problems={status.problems} />}
+        <RecentNotes {...notes} country={country} />
+      </ScreenScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+/** Explore: one list over either catalog, under the switch, the search field and the categories. */
+
+import { CATEGORIES, WEBSITE_RESULT_LIMIT, type Category } from '@outage/contract/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaiting, Loading } from '../../components/Awaiting';
+import { DomainOffer } from '../../components/DomainOffer';
+import { EntryItem } from '../../components/EntryItem';
+import { Page } from '../../components/Page';
+import {
+  FilterPills,
+  ScreenHeader,
+  ScreenList,
+  SearchField,
+  Stack,
+  TwoWaySwitch,
+  Type,
+} from '../../components/ui';
+import { useCountry } from '../../hooks/useCountry';
+import { useExplore, type Filter } from '../../hooks/useExplore';
+import { usePull } from '../../hooks/usePull';
+import { useSearchText } from '../../hooks/useSearchText';
+import { countryName } from '../../i18n/countryName';
+import { SPACING } from '../../theme';
+import { NoMatches } from './NoMatches';
+
+const CATALOGS = ['services', 'websites'] as const;
+const PILLS: (Category | 'all')[] = ['all', ...CATEGORIES];
+
+export function ExploreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const country = useCountry();
+  const search = useSearchText();
+  const [filter, setFilter] = useState<Filter>({ catalog: 'services', category: 'all' });
+  const change = (part: Partial<Filter>): void => setFilter({ ...filter, ...part });
+  const { reads, rows, checkable, capped, loadingMore, loadMore } = useExplore(filter, search.term);
+  const inServices = filter.catalog === 'services';
+
+  const controls = (
+    <Stack gap={SPACING.row}>
+      <ScreenHeader label={countryName(country)} heading={t('tabs.Explore')} />
+      <TwoWaySwitch
+        label={t('explore.catalog')}
+        options={CATALOGS.map((value) => ({ value, label: t(`search.${value}`) }))}
+        value={filter.catalog}
+        onChange={(catalog) => change({ catalog })}
+      />
+      <Stack gap={6}>
+        <SearchField
+          label={t(inServices ? 'explore.searchServices' : 'explore.searchWebsites')}
+          clearLabel={t('common.clearSearch')}
+          value={search.text}
+          onChange={search.setText}
+          busy={search.term !== '' && reads.some(({ busy }) => busy)}
+        />
+        {inServices && (
+          <FilterPills
+            label={t('explore.categories')}
+            options={PILLS.map((value) => ({ value, label: t(`category.${value}`) }))}
+            value={filter.category}
+            onChange={(category) => change({ category })}
+          />
+        )}
+      </Stack>
+      {checkable && <DomainOffer domain={checkable} country={country} />}
+    </Stack>
+  );
+
+  const footer = (
+    <Stack>
+      {!rows && <Awaiting reads={reads} rows={8} />}
+      {rows?.length === 0 && !checkable && (
+        <NoMatches filter={filter} term={search.term} onChange={change} />
+      )}
+      {loadingMore && <Loading rows={3} />}
+      {capped && (
+        <Type tone="quietInk">{t('explore.capped', { count: WEBSITE_RESULT_LIMIT })}</Type>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Page reads={reads}>
+      <ScreenList
+        pull={usePull(reads)}
+        data={rows}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { item, stamp } }) => <EntryItem row={item} stamp={stamp} />}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        ListHeaderComponent={controls}
+        ListFooterComponent={footer}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+/** Home: search first, then the country's picks and what is being reported now. */
+
+import type { ReactElement } from 'react';
+import { Awaiting } from '../../components/Awaiting';
+import { Page } from '../../components/Page';
+import { ScreenScroll } from '../../components/ui';
+import { useHome, useSearch } from '../../hooks/useCatalog';
+import { usePull } from '../../hooks/usePull';
+import { useSearchText } from '../../hooks/useSearchText';
+import { HomeHeader } from './HomeHeader';
+import { Picks } from './Picks';
+import { SearchCard } from './SearchCard';
+import { SearchMatches } from './SearchMatches';
+import { Trending } from './Trending';
+
+export function HomeScreen(): ReactElement {
+  const home = useHome();
+  const search = useSearchText();
+  const matches = useSearch(search.term);
+  const searching = search.term !== '';
+  const reads = [searching ? matches : home];
+  const pull = usePull(reads);
+
+  return (
+    <Page reads={reads}>
+      <ScreenScroll pull={pull}>
+        <HomeHeader home={home} pull={pull} />
+        <SearchCard search={search} busy={matches.busy} />
+        {searching && <SearchMatches matches={matches} term={search.term} />}
+        {!searching && !home.reply && <Awaiting reads={reads} rows={5} />}
+        {!searching && home.reply && (
+          <>
+            <Picks home={home.reply} />
+            <Trending home={home.reply} />
+          </>
+        )}
+      </ScreenScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+/** The searchable list of all countries, under the likeliest one. */
+
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  ListRow,
+  RowCard,
+  ScreenList,
+  SearchField,
+  Section,
+  Stack,
+  Type,
+} from '../../components/ui';
+import { bothNames, countryOf, type Country } from '../../domain/countries';
+import { searchCountries } from '../../domain/countrySearch';
+import { SPACING } from '../../theme';
+
+interface Props {
+  header: ReactNode;
+  featured: { label: string; code: string | null | undefined };
+  onPick: (code: string) => void;
+}
+
+export function CountryPicker({ header, featured, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const found = searchCountries(text);
+  const browsing = text.trim() === '';
+
+  const rowFor = (country: Country): ReactElement => (
+    <ListRow
+      title={bothNames(country)}
+      spokenLabel={bothNames(country)}
+      trailing={
+        <Type variant="micro" tone="quietInk">
+          {country.code}
+        </Type>
+      }
+      chevron
+      onPress={() => onPick(country.code)}
+    />
+  );
+
+  return (
+    <ScreenList
+      data={found}
+      keyExtractor={({ code }) => code}
+      renderItem={({ item }) => rowFor(item)}
+      ListHeaderComponent={
+        <Stack gap={SPACING.section}>
+          {header}
+          <SearchField
+            label={t('country.search')}
+            clearLabel={t('common.clearSearch')}
+            value={text}
+            onChange={setText}
+            onSubmit={() => !browsing && found[0] && onPick(found[0].code)}
+          />
+          {browsing && featured.code ? (
+            <Section label={featured.label}>
+              <RowCard>{rowFor(countryOf(featured.code))}</RowCard>
+            </Section>
+          ) : null}
+          {browsing && <Section label={t('country.all')} />}
+        </Stack>
+      }
+      ListEmptyComponent={<EmptyState heading={t('country.none')} text={t('country.noneText')} />}
+    />
+  );
+}

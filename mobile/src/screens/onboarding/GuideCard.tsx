@@ -1,0 +1,58 @@
+/** One of the guide's picks, with its badge and what can be done with it. */
+
+import type { ServiceRow } from '@outage/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LogoTile } from '../../components/LogoTile';
+import { StateBadge } from '../../components/StateBadge';
+import { Button, Card, Stack, Type } from '../../components/ui';
+import { readingOf } from '../../domain/freshness';
+import type { Stamp } from '../../domain/reads';
+import { useBadge } from '../../hooks/useBadge';
+import { useOpenEntry } from '../../navigation/useAppNavigation';
+import { SPACING, useTheme } from '../../theme';
+
+interface Props {
+  pick: ServiceRow;
+  stamp: Stamp;
+  country: string;
+}
+
+export function GuideCard({ pick, stamp, country }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const open = useOpenEntry(country);
+  const { state } = useBadge(pick.id, country, readingOf(pick, stamp));
+  return (
+    <Card role="group" aria-label={pick.name} style={styles.card}>
+      <Stack spread>
+        <Stack row gap={SPACING.row} style={[styles.entry, { flexBasis: 160 * textScale }]}>
+          <LogoTile entry={pick} size={48} />
+          <Stack fill gap={4} style={styles.names}>
+            <Type variant="micro" tone="quietInk">
+              {t(`category.${pick.category}`)}
+            </Type>
+            <Type variant="title" level={2}>
+              {pick.name}
+            </Type>
+            <StateBadge state={state} />
+          </Stack>
+        </Stack>
+        <Button
+          compact
+          kind="outlined"
+          label={t('guide.open')}
+          spokenLabel={t('guide.openEntry', { name: pick.name })}
+          onPress={() => open(pick)}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  entry: { flexGrow: 1, flexShrink: 1 },
+  names: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,83 @@
+/** About: what the indicators mean and do not mean, privacy, and where the catalog comes from. */
+
+import type { About } from '@outage/contract';
+import { STATES } from '@outage/contract/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BackRow } from '../../components/BackRow';
+import { Page } from '../../components/Page';
+import { StateBadge } from '../../components/StateBadge';
+import {
+  RowCard,
+  ScreenHeader,
+  ScreenScroll,
+  Section,
+  Stack,
+  TextLink,
+  Type,
+} from '../../components/ui';
+import { openOutside } from '../../hooks/openOutside';
+import { useAbout } from '../../hooks/useCatalog';
+import { SPACING } from '../../theme';
+
+function ServerFacts({ about }: { about: About }): ReactElement {
+  const { t } = useTranslation();
+  const { contact, services, websites, sources } = about;
+  return (
+    <>
+      {contact && (
+        <Section label={t('about.contact')}>
+          <TextLink external label={contact} onPress={() => openOutside(`mailto:${contact}`)} />
+        </Section>
+      )}
+      <Section label={t('about.catalog')}>
+        <Type tone="softInk">{t('about.counts', { services, websites })}</Type>
+        <RowCard>
+          {sources.map(({ name, use, licence }) => (
+            <Stack key={name} gap={2} style={styles.row}>
+              <Type variant="strong">{name}</Type>
+              <Type variant="small" tone="quietInk">
+                {t('about.source', { use, licence })}
+              </Type>
+            </Stack>
+          ))}
+        </RowCard>
+      </Section>
+    </>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const about = useAbout();
+  return (
+    <Page reads={[about]}>
+      <BackRow />
+      <ScreenScroll prose>
+        <ScreenHeader label={t('app.name')} heading={t('about.heading')} />
+        <Section label={t('about.estimates')}>
+          <Type tone="softInk">{t('about.estimatesText')}</Type>
+        </Section>
+        <Section label={t('about.indicators')}>
+          <RowCard>
+            {STATES.map((state) => (
+              <Stack key={state} gap={6} style={styles.row}>
+                <StateBadge state={state} />
+                <Type tone="softInk">{t(`about.meaning.${state}`)}</Type>
+              </Stack>
+            ))}
+          </RowCard>
+        </Section>
+        <Section label={t('about.privacy')}>
+          <Type tone="softInk">{t('about.privacyText')}</Type>
+        </Section>
+        {about.reply && <ServerFacts about={about.reply.body} />}
+      </ScreenScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingVertical: SPACING.row },
+});

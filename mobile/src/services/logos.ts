@@ -1,0 +1,10 @@
+/** Fetches a service's logo, a one-colour SVG outside the API. */
+
+import { SERVER_ORIGIN } from './config';
+import { http } from './http';
+
+export async function fetchLogo(path: string): Promise<string> {
+  const { data } = await http.get<string>(path, { baseURL: SERVER_ORIGIN, responseType: 'text' });
+  if (!data.startsWith('<svg')) throw new Error(`${path} is not a logo`);
+  return data;
+}

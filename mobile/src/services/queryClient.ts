@@ -1,0 +1,84 @@
+/** The replies held in memory: when they refresh, and how they reach the device's cache. */
+
+import { MINUTE, SECOND } from '@outage/contract/rules';
+import { onlineManager, QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import type { Reply, RequestFailure } from '../domain/reads';
+import { watchDevice } from './deviceEvents';
+import { send } from './http';
+import { readCache } from './readCache';
+import type { Resource } from './resource';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: RequestFailure;
+  }
+}
+
+const LONGEST_PAUSE = 8 * MINUTE;
+
+// By default the library holds requests back while offline and sends them later. We never do.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: 5 * SECOND, gcTime: Infinity },
+    mutations: { networkMode: 'always', retry: false, gcTime: 0 },
+  },
+});
+
+const failuresInARow = new Map<string, number>();
+
+export function heldReply<Body>({ url }: Resource<Body>): Reply<Body> | undefined {
+  return queryClient.getQueryData([url]);
+}
+
+/** Chooses between a reply that has just arrived and the one held, and stores the winner. */
+function accept<Body>(resource: Resource<Body>, arrived: Reply<Body>): Reply<Body> {
+  const held = heldReply(resource);
+  if (held && resource.outlives?.(held, arrived)) return held;
+  if (!resource.transient) void readCache.save(resource.url, arrived);
+  return arrived;
+}
+
+/** Takes in what a write's reply says about a resource, as if it had been read. */
+export function putReply<Body>(resource: Resource<Body>, reply: Reply<Body>): void {
+  queryClient.setQueryData([resource.url], accept(resource, reply));
+}
+
+export function queryFor<Body>(resource: Resource<Body>): UseQueryOptions<Reply<Body>> {
+  const { url, transient } = resource;
+  const failures = (): number => failuresInARow.get(url) ?? 0;
+  return {
+    queryKey: [url],
+    async queryFn({ signal }) {
+      try {
+        const reply = await send<Body>({ url, signal });
+        failuresInARow.delete(url);
+        return accept(resource, reply);
+      } catch (failure) {
+        if (!signal.aborted) failuresInARow.set(url, failures() + 1);
+        throw failure;
+      }
+    },
+    refetchInterval: () => Math.min(MINUTE * 2 ** failures(), LONGEST_PAUSE),
+    refetchOnWindowFocus: 'always',
+    gcTime: transient ? 5 * MINUTE : Infinity,
+  };
+}
+
+/** Fills memory from the device's cache, marked as due for a refresh. */
+export async function restoreReplies(): Promise<void> {
+  for (const [url, reply] of await readCache.load()) {
+    queryClient.setQueryData([url], reply, { updatedAt: 0 });
+  }
+}
+
+/** Drops replies from memory and from the device. What is on screen is read again. */
+export async function forgetReplies(matches: (url: string) => boolean): Promise<void> {
+  void queryClient.resetQueries({ predicate: ({ queryKey }) => matches(String(queryKey[0])) });
+  await readCache.forget(matches);
+}
+
+/** Reads again when the network comes or goes, which also raises and clears the banner. */
+export function followDevice(): () => void {
+  watchDevice();
+  return onlineManager.subscribe(() => void queryClient.invalidateQueries());
+}

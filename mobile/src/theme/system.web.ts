@@ -1,0 +1,18 @@
+/** Where the theme meets the browser. */
+
+import type { Palette } from '@outage/contract/look';
+import type { Appearance } from '@outage/contract/rules';
+
+const root = document.documentElement;
+
+/** React Native sizes text in pixels, which would ignore the browser's font size setting. */
+export const EXTRA_TEXT_SCALE = parseFloat(getComputedStyle(root).fontSize) / 16;
+
+export const SWAPS_TYPEFACES = true;
+
+/** Makes scroll bars, menus, focus rings and the page behind the app follow the appearance. */
+export function paintSystem(appearance: Appearance, colors: Palette): void {
+  root.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  root.style.setProperty('--focus', colors.ink);
+  document.body.style.background = colors.page;
+}
