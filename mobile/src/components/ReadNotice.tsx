@@ -1,22 +1,20 @@
 /** The offline banner and the retry row, above whatever is cached. */
 
 import type { TFunction } from 'i18next';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Read, RequestFailure } from '../domain/reads';
 import { usePull } from '../hooks/usePull';
 import { formatMoment } from '../i18n/format';
 import { SPACING } from '../theme';
-import { Button, Notice } from './ui';
-
-type Wording = ComponentProps<typeof Notice>;
+import { Button, Notice, type NoticeProps } from './ui';
 
 function wordingFor(
   { kind }: RequestFailure,
   lastUpdated: string | undefined,
   t: TFunction,
-): Wording {
+): NoticeProps {
   const title = lastUpdated ?? t('failure.offline.title');
   switch (kind) {
     case 'offline':

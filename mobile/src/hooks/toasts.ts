@@ -6,12 +6,12 @@ import { i18n } from '../i18n';
 import { formatMoment } from '../i18n/format';
 
 export function toastSuccess(title: string): void {
-  Toast.show({ type: 'success', position: 'bottom', text1: title });
+  Toast.show({ type: 'notice', position: 'bottom', props: { icon: 'check', title } });
 }
 
 /** At the top, where it leaves an open sheet and the keyboard clear. */
 export function toastProblem(title: string, text?: string): void {
-  Toast.show({ type: 'error', position: 'top', text1: title, text2: text });
+  Toast.show({ type: 'notice', position: 'top', props: { icon: 'alert', title, text } });
 }
 
 function toastThrottle({ code, retryAt }: RequestFailure): void {

@@ -7,14 +7,14 @@ import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Type } from './Type';
 
-interface Props {
+export interface NoticeProps {
   icon: IconName;
   title: string;
   text?: string;
   action?: ReactNode;
 }
 
-export function Notice({ icon, title, text, action }: Props): ReactElement {
+export function Notice({ icon, title, text, action }: NoticeProps): ReactElement {
   const { colors, textScale } = useTheme();
   const wash = { backgroundColor: colors.accentWash, borderColor: colors.accentLine };
 

@@ -5,24 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { SPACING, useTheme } from '../../theme';
-import type { IconName } from './Icon';
-import { Notice } from './Notice';
+import { Notice, type NoticeProps } from './Notice';
 
 /** Clears a footer or the tab bar. */
 const ABOVE_FOOTER = 90;
 
-function toastWith(icon: IconName): ToastConfig[string] {
-  return function render({ isVisible, text1 = '', text2 }: ToastConfigParams<unknown>) {
-    if (!isVisible) return null;
-    return (
+const CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }: ToastConfigParams<NoticeProps>) =>
+    isVisible && (
       <View style={styles.toast}>
-        <Notice icon={icon} title={text1} text={text2} />
+        <Notice {...props} />
       </View>
-    );
-  };
-}
-
-const CONFIG: ToastConfig = { success: toastWith('check'), error: toastWith('alert') };
+    ),
+};
 
 export function ToastOutlet(): ReactElement {
   const insets = useSafeAreaInsets();
