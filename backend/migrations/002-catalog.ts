@@ -20,8 +20,15 @@ create table websites (
   id uuid not null unique,
   rank integer,
   suggested boolean not null,
-  domain text collate "C" primary key
+  official boolean not null default false,
+  domain text collate "C",
+  spelling text collate "C",
+  primary key (domain) include (rank, suggested)
 );
+create index websites_spelling on websites (spelling) include (domain, rank)
+  where suggested and spelling is not null;
+create index websites_head on websites (domain) include (rank, spelling)
+  where suggested and (official or rank <= 50000);
 
 create table guide_picks (
   country_code text collate "C" not null,

@@ -6,6 +6,7 @@ export * from './schemas/alerts';
 export * from './schemas/catalog';
 export * from './schemas/comments';
 export * from './schemas/common';
+export * from './schemas/curation';
 export * from './schemas/entries';
 export * from './schemas/plans';
 export * from './schemas/reports';

@@ -1,6 +1,12 @@
 /** Every command, in the order that `--help` lists them. */
 
 import type { Command } from 'commander';
+import { addImportServices } from './importServices';
+import { addImportWebsites } from './importWebsites';
 import { addServe } from './serve';
 
-export const COMMANDS: ((program: Command) => void)[] = [addServe];
+export const COMMANDS: ((program: Command) => void)[] = [
+  addServe,
+  addImportWebsites,
+  addImportServices,
+];

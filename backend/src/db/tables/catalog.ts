@@ -28,6 +28,10 @@ interface Website {
   rank: number | null;
   /** False for a domain that is found by exact match only. */
   suggested: boolean;
+  /** From the seed or a service, so it is searched like a well-ranked domain. */
+  official: Generated<boolean>;
+  /** How a domain with `xn--` labels is typed into a search. Null for any other. */
+  spelling: string | null;
 }
 
 interface GuidePick {

@@ -1,7 +1,6 @@
 /** What a guest's screens show: catalog entries with their states, one call to a screen. */
 
 import {
-  GUIDE_SIZE,
   WEBSITE_QUERY_MINIMUM,
   type Home,
   type List,
@@ -30,7 +29,7 @@ export class Browse {
   async home(country: string): Promise<Home> {
     const { services } = this.catalog;
     const guide = services.guide(country);
-    const picks = guide.length > 0 ? guide : services.find({ country }).slice(0, GUIDE_SIZE);
+    const picks = guide.length > 0 ? guide : services.wellKnown(country);
     const trending = (await this.statuses.trending(country)).flatMap(({ targetId, hourCount }) => {
       const entry = services.byId(targetId);
       return entry ? { ...entry, hourCount } : [];
@@ -57,8 +56,11 @@ export class Browse {
   }
 
   async websites(q: string, country?: string): Promise<WebsiteResults> {
-    const owner = this.catalog.services.ownerOf(q);
-    const { items, checkable } = await this.catalog.websites.search(q);
+    const { services, websites } = this.catalog;
+    const { items, checkable } = await websites.search(q);
+    // "netflix" means netflix.com as surely as the whole domain does.
+    const named = items[0]?.name.startsWith(`${q.toLowerCase()}.`) ? items[0].domain : q;
+    const owner = services.ownerOf(q, country) ?? services.ownerOf(named, country);
     const [service = null] = await this.statuses.withBadges(owner ? [owner] : [], country);
     return { service, items: await this.statuses.withBadges(items, country), checkable };
   }
@@ -85,7 +87,7 @@ export class Browse {
   async website(domain: string, country?: string): Promise<WebsiteDetail> {
     const entry = await this.catalog.websites.byDomain(domain);
     if (!entry) throw new Refusal('not_found', 'This domain is not in the catalog.');
-    const service = this.catalog.services.ownerOf(entry.domain) ?? null;
+    const service = this.catalog.services.ownerOf(entry.domain, country) ?? null;
     return { ...entry, service, status: await this.statusOf(entry.id, country) };
   }
 

@@ -5,6 +5,7 @@ import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
 import { ServiceIndex } from './services/ServiceIndex';
 import { createWebsites, type Websites } from './websites';
+import { Head } from './websites/Head';
 
 export interface Catalog {
   /** Replaced as a whole on each change, so read it anew each time. */
@@ -17,17 +18,20 @@ export interface Catalog {
 }
 
 export async function openCatalog(db: Db): Promise<Catalog> {
-  async function readRevision(): Promise<number> {
-    const row = await db
-      .selectFrom('installation')
-      .select('servicesRevision')
-      .executeTakeFirstOrThrow();
-    return row.servicesRevision;
-  }
-
-  let revision = await readRevision();
+  const revisions = db.selectFrom('installation').select(['servicesRevision', 'websitesRevision']);
+  let loaded = await revisions.executeTakeFirstOrThrow();
   let services = await ServiceIndex.load(db);
-  const websites = createWebsites(db);
+  const placeOf = (domain: string): number | undefined => services.placeOfOwner(domain);
+  let head = await Head.load(db, placeOf);
+  const websites = createWebsites(db, () => ({ db, head, placeOf }));
+
+  async function reload(): Promise<void> {
+    const latest = await revisions.executeTakeFirstOrThrow();
+    if (latest.servicesRevision !== loaded.servicesRevision) services = await ServiceIndex.load(db);
+    if (latest.websitesRevision !== loaded.websitesRevision) head = await Head.load(db, placeOf);
+    loaded = latest;
+  }
+  let reloading = Promise.resolve();
 
   return {
     get services() {
@@ -41,11 +45,7 @@ export async function openCatalog(db: Db): Promise<Catalog> {
       return entry;
     },
 
-    async refresh() {
-      const latest = await readRevision();
-      if (latest === revision) return;
-      const loaded = await ServiceIndex.load(db);
-      if (latest > revision) [revision, services] = [latest, loaded];
-    },
+    // One at a time, so that a slow reload cannot replace a newer one.
+    refresh: () => (reloading = reloading.then(reload, reload)),
   };
 }

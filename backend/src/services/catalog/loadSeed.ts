@@ -6,7 +6,7 @@ import type { Db } from '../../db/tables';
 import { chunksOf } from '../../support/chunks';
 import { serviceId } from './ids';
 import type { SeedFile } from './seedFile';
-import { addWebsites } from './websites/addWebsites';
+import { addWebsites, officialWebsite } from './websites/addWebsites';
 
 const CHUNK = 2000;
 
@@ -64,10 +64,7 @@ export function loadSeed(db: Db, seed: SeedFile): Promise<void> {
     await seedServices(trx, seed);
     await seedGuide(trx, seed);
     for (const chunk of chunksOf(seed.websites, CHUNK)) {
-      await addWebsites(
-        trx,
-        chunk.map((domain) => ({ domain, rank: null, suggested: true })),
-      );
+      await addWebsites(trx, chunk.map(officialWebsite));
     }
     await trx
       .updateTable('installation')

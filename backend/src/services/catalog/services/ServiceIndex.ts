@@ -1,44 +1,60 @@
 /** The active services and guide picks of one catalog revision, in memory. */
 
 import { hash } from 'node:crypto';
-import type { Category, ServiceEntry } from '@outage/contract';
+import { setImmediate as pause } from 'node:timers/promises';
+import { CATEGORIES, GUIDE_SIZE, type ServiceEntry } from '@outage/contract';
 import type { Selectable } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Db } from '../../../db/tables';
 import type { ServiceTable } from '../../../db/tables/catalog';
-import { parseDomain } from '../domain';
-import { fold } from '../fold';
+import { chunksOf } from '../../../support/chunks';
+import { displayDomain, parseDomain } from '../domain';
+import { readInPages } from '../readInPages';
+import { exploreOrder } from './exploreOrder';
+import { ServiceSearch, type Scope } from './ServiceSearch';
+import { obscurity, type ListedService } from './standing';
 
 type Row = Selectable<ServiceTable>;
 
-export interface ServiceFilter {
-  country?: string;
-  category?: Category;
+export interface ServiceFilter extends Scope {
   q?: string;
 }
 
+/** Indexed between two turns of the event loop. */
+const SLICE = 200;
+const COMMON_ENDING = /(?:\.[a-z]{2,3})+$/;
+
 export class ServiceIndex {
+  private readonly listed: ListedService[] = [];
   private readonly entries = new Map<string, ServiceEntry>();
   private readonly slugs = new Map<string, ServiceEntry>();
-  private readonly hosts = new Map<string, ServiceEntry>();
+  private readonly hosts = new Map<string, ListedService[]>();
   private readonly icons = new Map<string, string>();
+  private readonly search = new ServiceSearch();
+  private readonly lists = new LRUCache<string, ServiceEntry[]>({
+    maxSize: 2_000_000,
+    sizeCalculation: (list) => list.length + 1,
+  });
 
-  private constructor(
-    rows: Row[],
-    private readonly picks: { countryCode: string; serviceId: string }[],
-  ) {
-    for (const row of rows) this.add(row);
-  }
+  private constructor(private readonly picks: { countryCode: string; serviceId: string }[]) {}
 
   static async load(db: Db): Promise<ServiceIndex> {
-    const rows = await db
-      .selectFrom('services')
-      .selectAll()
-      .where('active', '=', true)
-      .orderBy('tier')
-      .orderBy('position')
-      .execute();
+    const active = db.selectFrom('services').selectAll().where('active', '=', true).orderBy('slug');
+    const rows = await readInPages<Row>((size, last) =>
+      active
+        .where('slug', '>', last?.slug ?? '')
+        .limit(size)
+        .execute(),
+    );
+    rows.sort((a, b) => a.tier - b.tier || a.position - b.position);
+
     const picks = await db.selectFrom('guidePicks').selectAll().orderBy('position').execute();
-    return new ServiceIndex(rows, picks);
+    const index = new ServiceIndex(picks);
+    for (const slice of chunksOf(rows, SLICE)) {
+      for (const row of slice) index.add(row);
+      await pause();
+    }
+    return index;
   }
 
   private add(row: Row): void {
@@ -57,9 +73,13 @@ export class ServiceIndex {
       alertsEligible,
       statusPageUrl,
     };
+    const service = { entry, tier: row.tier, place: this.listed.length };
+    this.listed.push(service);
     this.entries.set(id, entry);
     this.slugs.set(slug, entry);
-    for (const host of row.domains) if (!this.hosts.has(host)) this.hosts.set(host, entry);
+    this.search.add(service, row);
+    for (const host of row.domains)
+      this.hosts.set(host, [...(this.hosts.get(host) ?? []), service]);
   }
 
   get size(): number {
@@ -74,10 +94,20 @@ export class ServiceIndex {
     return this.slugs.get(slug);
   }
 
-  /** The service that a pasted link or domain belongs to. */
-  ownerOf(text: string): ServiceEntry | undefined {
+  /** The service that a pasted link or domain belongs to: the one with the longest matching host. */
+  ownerOf(text: string, country?: string): ServiceEntry | undefined {
     const parsed = parseDomain(text);
-    return parsed.ok ? (this.hosts.get(parsed.host) ?? this.hosts.get(parsed.domain)) : undefined;
+    if (!parsed.ok) return undefined;
+    for (let { host } = parsed; host.endsWith(parsed.domain); host = host.replace(/[^.]*\.?/, '')) {
+      const owners = this.hosts.get(host);
+      if (!owners) continue;
+      return owners.toSorted((a, b) => obscurity(a, country) - obscurity(b, country))[0]?.entry;
+    }
+    return undefined;
+  }
+
+  placeOfOwner(domain: string): number | undefined {
+    return this.hosts.get(domain)?.[0]?.place;
   }
 
   iconPath(file: string): string | undefined {
@@ -90,15 +120,34 @@ export class ServiceIndex {
       .flatMap((pick) => this.byId(pick.serviceId) ?? []);
   }
 
+  /** For a country without a guide: the leading service of each of five categories. */
+  wellKnown(country: string): ServiceEntry[] {
+    const list = this.find({ country });
+    return CATEGORIES.map((category) => list.findIndex((entry) => entry.category === category))
+      .sort((a, b) => a - b)
+      .flatMap((index) => list[index] ?? [])
+      .slice(0, GUIDE_SIZE);
+  }
+
   /** Best first. */
-  find({ country, category, q }: ServiceFilter): ServiceEntry[] {
-    const words = fold(q ?? '');
-    const found = [...this.entries.values()].filter(
-      (entry) =>
-        (!category || entry.category === category) && (!q || fold(entry.name).includes(words)),
-    );
-    const isLocal = ({ countryCodes }: ServiceEntry): boolean =>
-      !country || countryCodes.length === 0 || countryCodes.includes(country);
-    return [...found.filter(isLocal), ...found.filter((entry) => !isLocal(entry))];
+  find({ q, ...scope }: ServiceFilter): readonly ServiceEntry[] {
+    if (!q) return this.list(scope);
+    const parsed = parseDomain(q);
+    const owner = parsed.ok ? this.ownerOf(parsed.host, scope.country) : undefined;
+    if (owner && (scope.category ?? owner.category) === owner.category) return [owner];
+    // A domain that no service lists may still bear a name, as a brand's site for one country does.
+    const text = parsed.ok ? displayDomain(parsed.domain).replace(COMMON_ENDING, '') : q;
+    return this.search.find(text, scope).map(({ entry }) => entry);
+  }
+
+  private list({ country, category }: Scope): ServiceEntry[] {
+    const key = `${country} ${category}`;
+    const list =
+      this.lists.get(key) ??
+      (category
+        ? this.list({ country }).filter((entry) => entry.category === category)
+        : exploreOrder(this.listed, country));
+    this.lists.set(key, list);
+    return list;
   }
 }

@@ -3,27 +3,36 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/tables';
 import { websiteId } from '../ids';
+import { unicodeSpelling } from './spelling';
 
 export interface NewWebsite {
   domain: string;
   rank: number | null;
   suggested: boolean;
+  official?: boolean;
+}
+
+export function officialWebsite(domain: string): NewWebsite {
+  return { domain, rank: null, suggested: true, official: true };
 }
 
 /** The domains must be distinct. One already there keeps its best rank. Returns how many are new. */
 export async function addWebsites(db: Db, websites: NewWebsite[]): Promise<number> {
   const { rows } = await sql<{ added: number }>`
     with written as (
-      insert into websites as w (domain, id, rank, suggested)
+      insert into websites as w (domain, id, spelling, rank, suggested, official)
       select * from unnest(${websites.map(({ domain }) => domain)}::text[],
         ${websites.map(({ domain }) => websiteId(domain))}::uuid[],
+        ${websites.map(({ domain }) => unicodeSpelling(domain))}::text[],
         ${websites.map(({ rank }) => rank)}::int[],
-        ${websites.map(({ suggested }) => suggested)}::bool[])
-      order by 1
+        ${websites.map(({ suggested }) => suggested)}::bool[],
+        ${websites.map(({ official = false }) => official)}::bool[]) as given (domain)
+      order by domain collate "C"
       on conflict (domain) do update
-        set rank = least(w.rank, excluded.rank), suggested = w.suggested or excluded.suggested
+        set rank = least(w.rank, excluded.rank), suggested = w.suggested or excluded.suggested,
+          official = w.official or excluded.official
         where least(w.rank, excluded.rank) is distinct from w.rank
-          or excluded.suggested > w.suggested
+          or excluded.suggested > w.suggested or excluded.official > w.official
       returning xmax = 0 as is_new
     ), tally as (
       select count(*)::int as added from written where is_new

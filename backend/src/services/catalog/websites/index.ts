@@ -7,6 +7,8 @@ import { Refusal } from '../../../support/errors';
 import { displayDomain, parseDomain } from '../domain';
 import { websiteId } from '../ids';
 import { addWebsites } from './addWebsites';
+import { typedFragment } from './spelling';
+import { suggest, type SuggestionSources } from './suggest';
 
 export interface WebsiteMatches {
   items: WebsiteEntry[];
@@ -32,7 +34,7 @@ function requireDomain(text: string): string {
   return parsed.domain;
 }
 
-export function createWebsites(db: Db): Websites {
+export function createWebsites(db: Db, sources: () => SuggestionSources): Websites {
   // A website never changes or goes away, so one that is being reported is looked up once.
   const known = new LRUCache<string, WebsiteEntry>({
     max: 10_000,
@@ -54,21 +56,10 @@ export function createWebsites(db: Db): Websites {
     async search(text) {
       const parsed = parseDomain(text);
       const exact = parsed.ok ? await known.fetch(websiteId(parsed.domain)) : undefined;
-      const prefix = text.toLowerCase();
-      const rows = await db
-        .selectFrom('websites')
-        .select('domain')
-        .where('suggested', '=', true)
-        .where('domain', '>=', prefix)
-        .where('domain', '<', `${prefix}~`)
-        .orderBy('domain')
-        .limit(WEBSITE_RESULT_LIMIT - 1)
-        .execute();
-      const others = rows
-        .filter((row) => row.domain !== exact?.domain)
-        .map((row) => entryOf(row.domain));
+      const suggested = await suggest(sources(), typedFragment(text));
+      const domains = new Set(exact ? [exact.domain, ...suggested] : suggested);
       return {
-        items: exact ? [exact, ...others] : others,
+        items: [...domains].slice(0, WEBSITE_RESULT_LIMIT).map(entryOf),
         checkable: parsed.ok && !exact ? parsed.domain : null,
       };
     },

@@ -1,0 +1,67 @@
+/** Keys that lead to services, looked up whole, by their start or with typos. */
+
+import SearchableMap from 'minisearch/SearchableMap';
+
+/** Called for each service found, perhaps more than once. */
+export type OnMatch = (place: number, cost: number) => void;
+
+const PREFIX_COST = 3;
+const TYPO_COSTS = [0, 6.5, 9];
+const FIRST_LETTER_COST = 8;
+
+/** Two typos would turn a short word into too many others. */
+function typosAllowed({ length }: string): number {
+  if (length < 4 || length > 40) return 0;
+  return length < 6 ? 1 : 2;
+}
+
+function* withNeighboursSwapped(key: string): Generator<string> {
+  for (let at = 0; at < key.length - 1; at++) {
+    yield key.slice(0, at) + key.charAt(at + 1) + key.charAt(at) + key.slice(at + 2);
+  }
+}
+
+export class KeyTree {
+  /** Each value lists pairs of numbers: a service's place and the key's cost for it. */
+  private readonly tree = new SearchableMap<number[]>();
+
+  add(place: number, keys: Map<string, number>): void {
+    for (const [key, cost] of keys)
+      this.tree.update(key, (pairs = []) => append(pairs, place, cost));
+  }
+
+  whole(key: string, onMatch: OnMatch, extra = 0): void {
+    report(this.tree.get(key), extra, onMatch);
+  }
+
+  startingWith(key: string, onMatch: OnMatch): void {
+    this.whole(key, onMatch);
+    for (const pairs of this.tree.atPrefix(key).values()) report(pairs, PREFIX_COST, onMatch);
+  }
+
+  resembling(key: string, onMatch: OnMatch, most = 2): void {
+    const allowed = Math.min(most, typosAllowed(key));
+    if (allowed === 0) return;
+    // People seldom get the first letter wrong, and keeping it leaves a small part of the tree.
+    const sameStart = this.tree.atPrefix(key.charAt(0)).fuzzyGet(key.slice(1), allowed);
+    for (const [pairs, typos] of sameStart.values()) report(pairs, TYPO_COSTS[typos] ?? 0, onMatch);
+    for (const [pairs] of this.tree.fuzzyGet(key, 1).values()) {
+      report(pairs, FIRST_LETTER_COST, onMatch);
+    }
+    // The library counts a swap as two typos, though it is one slip of the fingers.
+    for (const swapped of withNeighboursSwapped(key)) this.whole(swapped, onMatch, TYPO_COSTS[1]);
+  }
+}
+
+/** Most keys have one service, and a literal takes less memory than an array that has grown. */
+function append(pairs: number[], place: number, cost: number): number[] {
+  if (pairs.length === 0) return [place, cost];
+  pairs.push(place, cost);
+  return pairs;
+}
+
+function report(pairs: number[] = [], extra: number, onMatch: OnMatch): void {
+  for (let at = 0; at < pairs.length; at += 2) {
+    onMatch(pairs[at] as number, (pairs[at + 1] as number) + extra);
+  }
+}

@@ -1,0 +1,125 @@
+/** Ranks services for a query by a sum of costs: how loosely each matches, and how obscure it is. */
+
+import type { Category } from '@outage/contract';
+import { KeyTree, type OnMatch } from './KeyTree';
+import { readingsOf, type Reading } from './readings';
+import { byEar, searchKeys, type Names } from './searchKeys';
+import { obscurity, type ListedService } from './standing';
+
+export interface Scope {
+  country?: string;
+  category?: Category;
+}
+
+const ANY_ORDER_COST = 2.5;
+/** With a match this good, no typo could come first and none is looked for. */
+const CONVINCING = 6.5;
+/** A guess this much worse than the best match is left out. */
+const GUESS_MARGIN = 4;
+/** The typo's own cost comes on top of `costWithTypo`. */
+const BY_EAR = { shortest: 4, cost: 6.5, costWithTypo: 3 };
+const PLACES = 2 ** 24;
+
+/** The lowest cost so far of each service, by place. */
+class Costs {
+  readonly places: number[] = [];
+  private readonly costs: Float32Array;
+  best = Infinity;
+
+  constructor(size: number) {
+    this.costs = new Float32Array(size).fill(Infinity);
+  }
+
+  of(place: number): number {
+    return this.costs[place] ?? Infinity;
+  }
+
+  offer(place: number, cost: number): void {
+    const known = this.of(place);
+    if (cost >= known) return;
+    if (known === Infinity) this.places.push(place);
+    this.costs[place] = cost;
+    this.best = Math.min(this.best, cost);
+  }
+
+  /** Cost and place are packed into one number, since typed arrays sort many times faster. */
+  cheapestFirst(): number[] {
+    const pack = (place: number): number => Math.round((this.of(place) + 1) * 100) * PLACES + place;
+    const packed = new Float64Array(this.places.map(pack)).sort();
+    return this.places.map((_, index) => (packed[index] as number) % PLACES);
+  }
+}
+
+export class ServiceSearch {
+  private readonly services: ListedService[] = [];
+  private readonly names = new KeyTree();
+  private readonly words = new KeyTree();
+  private readonly sounds = new KeyTree();
+
+  /** In the order of their places. */
+  add(service: ListedService, names: Names): void {
+    const keys = searchKeys(names);
+    this.services.push(service);
+    this.names.add(service.place, keys.names);
+    this.words.add(service.place, keys.words);
+    this.sounds.add(service.place, keys.sounds);
+  }
+
+  /** Best first. */
+  find(query: string, scope: Scope): ListedService[] {
+    const { main, parts } = readingsOf(query);
+    const found = new Costs(this.services.length);
+    const collect = (reading: Reading, ceiling = Infinity): OnMatch => {
+      return (place, matchCost) => {
+        const service = this.at(place);
+        const { category } = service.entry;
+        if ((scope.category ?? category) !== category) return;
+        if ((reading.category ?? category) !== category) return;
+        const cost = reading.cost + matchCost + obscurity(service, scope.country);
+        if (cost <= ceiling) found.offer(place, cost);
+      };
+    };
+    const guess = (reading: Reading, extra = 0): OnMatch =>
+      collect({ ...reading, cost: reading.cost + extra }, found.best + GUESS_MARGIN);
+
+    for (const reading of main) {
+      this.names.startingWith(reading.words.join(''), collect(reading));
+      this.matchWords(reading.words, collect(reading), false);
+    }
+    for (const part of parts) this.names.whole(part.words.join(''), guess(part));
+    for (const reading of main) {
+      if (found.best <= CONVINCING + reading.cost) continue;
+      const key = reading.words.join('');
+      this.names.resembling(key, guess(reading));
+      const sound = byEar(key);
+      if (sound.length >= BY_EAR.shortest)
+        this.sounds.startingWith(sound, guess(reading, BY_EAR.cost));
+      this.sounds.resembling(sound, guess(reading, BY_EAR.costWithTypo), 1);
+      if (found.best > CONVINCING + ANY_ORDER_COST + reading.cost) {
+        this.matchWords(reading.words, guess(reading), true);
+      }
+    }
+    return found.cheapestFirst().map((place) => this.at(place));
+  }
+
+  private at(place: number): ListedService {
+    return this.services[place] as ListedService;
+  }
+
+  /** Every word must match one of a service's words, in any order. */
+  private matchWords(words: string[], onMatch: OnMatch, withTypos: boolean): void {
+    let sums: Costs | undefined;
+    // Long words match least, so they end a hopeless search soonest.
+    for (const word of [...new Set(words)].sort((a, b) => b.length - a.length)) {
+      const before = sums;
+      const next = new Costs(this.services.length);
+      const add: OnMatch = (place, cost) => next.offer(place, cost + (before?.of(place) ?? 0));
+      if (word.length > 1) this.words.startingWith(word, add);
+      else this.words.whole(word, add);
+      if (withTypos) this.words.resembling(word, add, word.length < 8 ? 1 : 2);
+      if (next.places.length === 0) return;
+      sums = next;
+    }
+    sums?.places.forEach((place) => onMatch(place, sums.of(place) + ANY_ORDER_COST));
+  }
+}

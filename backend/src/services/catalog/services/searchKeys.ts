@@ -1,0 +1,117 @@
+/** The keys under which a service is found: each way in which people type its names. */
+
+import anyAscii from 'any-ascii';
+import { parse } from 'tldts';
+import { fold } from '../fold';
+
+export interface Names {
+  name: string;
+  aliases: string[];
+  domains: string[];
+  tier: number;
+}
+
+/** Keys with their costs: the lower, the surer that someone who types the key means the service. */
+export interface SearchKeys {
+  /** Without spaces. */
+  names: Map<string, number>;
+  words: Map<string, number>;
+  /** Of a well-known service only: its names by ear. */
+  sounds: Map<string, number>;
+}
+
+const COST = { name: 0, alias: 0.3, leadingWords: 1.5, domain: 1.5, initials: 3, inside: 1 };
+
+const WELL_KNOWN_TIER = 3;
+const SOUNDS: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/gh(?=t)|(?<=[wt])h|(?<=...)e$/g, ''],
+  [/c(?=[eiy])|z/g, 's'],
+  [/c(?!h)|q/g, 'k'],
+  [/x/g, 'ks'],
+  [/w/g, 'v'],
+  [/o[ou]/g, 'u'],
+  [/ee|ea|y/g, 'i'],
+  [/(\p{L})\1+/gu, '$1'],
+];
+
+const UNSPACED = '\\p{sc=Han}\\p{scx=Katakana}\\p{sc=Hangul}\\p{sc=Thai}';
+const UNSPACED_RUN = new RegExp(`[${UNSPACED}]+`, 'gu');
+const UNSPACED_WORD = new RegExp(`^[${UNSPACED}]`, 'u');
+const HIRAGANA = /[ぁ-ゖ]/g;
+const ALPHABETIC = /[\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Armenian}\p{sc=Georgian}]/u;
+const PLAIN = /^[a-z0-9 ]*$/i;
+const LINKING_WORD = /^(?:of|the|and|de|del|do|da|di|du|des|la|le|und|y|e)$/;
+
+/** Folded words, in one kana, and split where a script without spaces begins or ends. */
+export function wordsOf(text: string): string[] {
+  const folded = PLAIN.test(text)
+    ? text.toLowerCase()
+    : fold(text)
+        .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60))
+        .replace(UNSPACED_RUN, ' $& ');
+  return folded.split(' ').filter(Boolean);
+}
+
+/** Null unless the text is in an alphabet that maps to Latin letter by letter. */
+export function inLatin(text: string): string | null {
+  return ALPHABETIC.test(text) ? anyAscii(text) : null;
+}
+
+/** Spellings that sound alike give one key: "fortnight" and "fortnite", "yootoob" and "youtube". */
+export function byEar(key: string): string {
+  return SOUNDS.reduce((text, [letters, sound]) => text.replace(letters, sound), key);
+}
+
+function spellingsOf(name: string): Set<string> {
+  if (PLAIN.test(name)) return new Set([name]);
+  return new Set([
+    name,
+    ...['and', 'und', 'n'].map((word) => name.replaceAll('&', ` ${word} `)),
+    name.replaceAll('+', ' plus '),
+    name.replace(/[äöü]/gi, '$&e'),
+    name.replace(/å/gi, 'aa').replace(/ø/gi, 'oe'),
+    inLatin(name) ?? name,
+  ]);
+}
+
+function keep(keys: Map<string, number>, key: string, cost: number): void {
+  if (key !== '' && cost < (keys.get(key) ?? Infinity)) keys.set(key, cost);
+}
+
+function addName(keys: SearchKeys, words: string[], cost: number): void {
+  let joined = '';
+  for (const word of words) {
+    keep(keys.names, joined, cost + COST.leadingWords);
+    joined += word;
+    keep(keys.words, word, cost);
+    if (!UNSPACED_WORD.test(word)) continue;
+    for (let at = 1; at < word.length - 1; at++) keep(keys.words, word.slice(at), COST.inside);
+  }
+  keep(keys.names, joined, cost);
+}
+
+export function searchKeys({ name, aliases, domains, tier }: Names): SearchKeys {
+  const keys: SearchKeys = { names: new Map(), words: new Map(), sounds: new Map() };
+  for (const text of [name, ...aliases]) {
+    for (const spelling of spellingsOf(text)) {
+      addName(keys, wordsOf(spelling), text === name ? COST.name : COST.alias);
+    }
+  }
+
+  const words = wordsOf(name);
+  for (const spoken of [words, words.filter((word) => !LINKING_WORD.test(word))]) {
+    if (spoken.length > 2) keep(keys.names, spoken.map(([first]) => first).join(''), COST.initials);
+  }
+  for (const host of domains) {
+    const { subdomain, domainWithoutSuffix: label } = parse(host);
+    if (label && !subdomain) keep(keys.names, label.replaceAll('-', ''), COST.domain);
+  }
+  if (tier > WELL_KNOWN_TIER) return keys;
+
+  for (const [key, cost] of keys.names) if (cost <= COST.alias) keep(keys.sounds, byEar(key), cost);
+  // As "gpay" stands for Google Pay.
+  const [first = '', second] = words;
+  if (second && words.length === 2) keep(keys.names, first.charAt(0) + second, COST.initials);
+  return keys;
+}

@@ -1,0 +1,65 @@
+/** The best-ranked and the official domains, held as one text that a search scans from the top. */
+
+import { sql } from 'kysely';
+import type { Db } from '../../../db/tables';
+import { readInPages } from '../readInPages';
+import { bestFirst, type OwnerPlace, type RankedDomain } from './order';
+
+/** The `websites_head` index has the same bound. */
+export const HEAD_RANK = 50_000;
+
+interface Row extends RankedDomain {
+  spelling: string | null;
+}
+
+export class Head {
+  /** A line for each domain, best first: its spelling and, if that differs, a tab and the domain. */
+  private readonly bytes: Buffer;
+  /** By line. Zero stands for no rank. */
+  private readonly ranks: Int32Array;
+  private readonly starts: Int32Array;
+
+  private constructor(rows: Row[]) {
+    const lines = rows.map(({ domain, spelling }) =>
+      spelling ? `${spelling}\t${domain}` : domain,
+    );
+    this.bytes = Buffer.from(`\n${lines.join('\n')}\n`);
+    this.ranks = Int32Array.from(rows, ({ rank }) => rank ?? 0);
+    let start = -1;
+    this.starts = this.ranks.map(() => (start = this.bytes.indexOf(0x0a, start + 1)));
+  }
+
+  static async load(db: Db, placeOf: OwnerPlace): Promise<Head> {
+    const head = db
+      .selectFrom('websites')
+      .select(['domain', 'rank', 'spelling'])
+      .where(sql<boolean>`suggested and (official or rank <= ${sql.lit(HEAD_RANK)})`)
+      .orderBy('domain');
+    const rows = await readInPages<Row>((size, last) =>
+      head
+        .where('domain', '>', last?.domain ?? '')
+        .limit(size)
+        .execute(),
+    );
+    return new Head(bestFirst(rows, placeOf));
+  }
+
+  startingWith(fragment: string, limit: number): RankedDomain[] {
+    return this.containing(`\n${fragment}`, limit);
+  }
+
+  containing(fragment: string, limit: number): RankedDomain[] {
+    const { bytes, starts, ranks } = this;
+    const found: RankedDomain[] = [];
+    let line = 0;
+    let at = bytes.indexOf(fragment);
+    while (at >= 0 && found.length < limit) {
+      while ((starts[line + 1] ?? Infinity) <= at) line++;
+      const end = bytes.indexOf(0x0a, at + 1);
+      const domain = bytes.toString('utf8', starts[line], end).replace(/^\n(?:.*\t)?/, '');
+      found.push({ domain, rank: ranks[line] || null });
+      at = bytes.indexOf(fragment, end);
+    }
+    return found;
+  }
+}

@@ -1,0 +1,30 @@
+/**
+ * Whether a domain looks like an adult site's, judged by its name alone. A wrong yes costs little:
+ * the domain is still found by exact match.
+ */
+
+const anyOf = (patterns: string): string => patterns.trim().split(/\s+/).join('|');
+
+const ADULT = new RegExp(
+  anyOf(`
+    porn p0rn pr0n xxx sex seks xnxx xvideo xvid xhamster xhwide xhaccess hamster\\d redtube youjizz
+    tube8 spank brazzers bangbros chaturbate stripchat bongacam livejasmin camsoda cam4 camgirl
+    camwhore myfreecams onlyfans fansly hentai hanime doujin rule34 e621 nsfw erotic erotik erotis
+    erome eporner fuck milf pussy boob tits blowjob cumshot creampie gangbang orgasm bdsm fetish
+    incest shemale slut whore escort nude naked bokep xxnx redgifs motherless missav javhd jable
+    supjav 18comic 18av adult(?:video|film|game|time|friend|work|chat) fap(?:ello|house|ality)
+    thisvid noodlemagazine txxx beeg drtuber tnaflix futanari ecchi yaoi lewd smut horny putas
+    (?:^|[.-])(?:jav(?!a|i|e)|thot|fap|ero[-.]|av\\d|anal[-.]) jav\\. \\.(?:adult|cam|tube)$`),
+);
+
+/** Ordinary words that hold one of the above. */
+const INNOCENT = new RegExp(
+  anyOf(`
+    (?:es|sus|middle|wes|uni|sen)sex sex(?:tant|ton|tet|ta) s-?ex(?:p|ch|tr|am|ec|cel|hib) seks(?:jon|i[oy])
+    porni[cn] milford hamilf petits titsch nudeln snaked (?<=t)horny computas disputas slutsk`),
+  'g',
+);
+
+export function looksAdult(domain: string): boolean {
+  return ADULT.test(domain) && ADULT.test(domain.replace(INNOCENT, '_'));
+}

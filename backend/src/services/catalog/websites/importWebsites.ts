@@ -1,0 +1,111 @@
+/** Streams rank lists into the catalog. Each batch stands alone, so an import can be run again. */
+
+import type { Db } from '../../../db/tables';
+import { checkpoint, vacuum } from '../../../db/upkeep';
+import { OperatorError } from '../../../support/errors';
+import { addWebsites, type NewWebsite } from './addWebsites';
+import { looksAdult } from './adult';
+import { openLists, type ListStream } from './listFile';
+import { listRows, type RefusedRow } from './listRows';
+import { LAST, type RankedDomain } from './order';
+
+export interface RefusedRows {
+  count: number;
+  first: RefusedRow & { file: string };
+}
+
+export interface WebsiteTally {
+  added: number;
+  /** Rows whose domain was there already, from this import or an earlier one. */
+  merged: number;
+  /** By cause. */
+  refused: Map<string, RefusedRows>;
+}
+
+type OnProgress = (list: ListStream) => void;
+
+const BATCH_ROWS = 10_000;
+const BATCHES_BETWEEN_UPKEEP = 60;
+
+export class WebsiteImport {
+  readonly tally: WebsiteTally = { added: 0, merged: 0, refused: new Map() };
+  private batches = 0;
+
+  constructor(
+    private readonly db: Db,
+    private readonly onProgress: OnProgress,
+  ) {}
+
+  /** What was written before a failure stays, and is in the tally. */
+  async run(paths: string[]): Promise<void> {
+    try {
+      for (const path of paths) await this.importFile(path);
+    } finally {
+      await this.publish();
+    }
+  }
+
+  private async importFile(path: string): Promise<void> {
+    let writing = Promise.resolve();
+    try {
+      for await (const batch of this.batchesOf(path)) {
+        // The next batch is read while the database writes this one.
+        await writing;
+        writing = this.write(batch);
+        writing.catch(() => undefined);
+      }
+    } finally {
+      await writing;
+    }
+  }
+
+  private async *batchesOf(path: string): AsyncGenerator<RankedDomain[]> {
+    let batch: RankedDomain[] = [];
+    try {
+      for await (const list of openLists(path)) {
+        for await (const row of listRows(list)) {
+          if ('cause' in row) this.refuse(row, list.name);
+          else if (batch.push(row) === BATCH_ROWS) {
+            yield batch;
+            batch = [];
+            this.onProgress(list);
+          }
+        }
+        this.onProgress(list);
+      }
+    } catch (error) {
+      if (error instanceof OperatorError) throw error;
+      throw new OperatorError(`${path} is damaged or incomplete: ${(error as Error).message}`);
+    }
+    yield batch;
+  }
+
+  private refuse(row: RefusedRow, file: string): void {
+    const rows = this.tally.refused.get(row.cause) ?? { count: 0, first: { ...row, file } };
+    rows.count++;
+    this.tally.refused.set(row.cause, rows);
+  }
+
+  private async write(rows: RankedDomain[]): Promise<void> {
+    const distinct = new Map<string, NewWebsite>();
+    for (const { domain, rank } of rows) {
+      const known = distinct.get(domain);
+      if (known && (known.rank ?? LAST) <= (rank ?? LAST)) continue;
+      distinct.set(domain, { domain, rank, suggested: !looksAdult(domain) });
+    }
+    const added = await addWebsites(this.db, [...distinct.values()]);
+    this.tally.added += added;
+    this.tally.merged += rows.length - added;
+    if (++this.batches % BATCHES_BETWEEN_UPKEEP === 0) await this.publish();
+  }
+
+  /** Tells running servers. The vacuum lets a prefix search read its index alone. */
+  private async publish(): Promise<void> {
+    await this.db
+      .updateTable('installation')
+      .set((eb) => ({ websitesRevision: eb('websitesRevision', '+', 1) }))
+      .execute();
+    await vacuum(this.db);
+    await checkpoint(this.db);
+  }
+}

@@ -1,0 +1,46 @@
+/** Suggestions for a part of a domain: prefix matches in the whole catalog, then any in the head. */
+
+import { WEBSITE_RESULT_LIMIT as LIMIT } from '@outage/contract';
+import { sql } from 'kysely';
+import type { Db } from '../../../db/tables';
+import { HEAD_RANK, type Head } from './Head';
+import { bestFirst, LAST, type OwnerPlace, type RankedDomain } from './order';
+
+export interface SuggestionSources {
+  db: Db;
+  head: Head;
+  placeOf: OwnerPlace;
+}
+
+/** A range and not LIKE, so that no character is a wildcard. Both halves read only an index. */
+async function storedStartingWith(db: Db, fragment: string): Promise<RankedDomain[]> {
+  const end = `${fragment}\u{10ffff}`;
+  const { rows } = await sql<RankedDomain>`
+    select domain, rank from (
+      select domain, rank from websites
+      where suggested and domain >= ${fragment} and domain < ${end}
+      union all
+      select domain, rank from websites
+      where suggested and spelling >= ${fragment} and spelling < ${end}
+    ) matches
+    order by rank, domain not like '%.com', octet_length(domain), domain
+    limit ${sql.lit(LIMIT)}`.execute(db);
+  return rows;
+}
+
+export async function suggest(
+  { db, head, placeOf }: SuggestionSources,
+  fragment: string,
+): Promise<string[]> {
+  if (fragment === '') return [];
+  const leading = head.startingWith(fragment, LIMIT);
+  // The prefixes with the most rows are those that the head fills a page for, and nothing outside
+  // the head outranks those.
+  const isSettled = (leading[LIMIT - 1]?.rank ?? LAST) <= HEAD_RANK;
+  const stored = isSettled ? [] : await storedStartingWith(db, fragment);
+  const found = [
+    ...bestFirst([...leading, ...stored], placeOf),
+    ...head.containing(fragment, LIMIT),
+  ];
+  return [...new Set(found.map(({ domain }) => domain))];
+}
