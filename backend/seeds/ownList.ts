@@ -1,11 +1,18 @@
 /** Reads our own list of services and the guide picks from the CSV files beside this one. */
 
 import { readFileSync } from 'node:fs';
+import type { CatalogSource } from '@outage/contract';
 import { CATEGORIES, isCountryCode } from '@outage/contract/rules';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { parseDomain } from '../src/services/catalog/domain';
 import type { SeedFile, SeedService } from '../src/services/catalog/seedFile';
+
+export const ownCredit: CatalogSource = {
+  name: 'Our own list',
+  licence: 'Part of this product',
+  use: 'Model-written: well-known services, their nicknames and the guide picks',
+};
 
 const country = z.string().refine(isCountryCode, 'Not a country code');
 const host = z.string().refine((text) => parseDomain(text).ok, 'Not a domain');

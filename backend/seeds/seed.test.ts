@@ -1,0 +1,108 @@
+import { CATEGORIES, GUIDE_SIZE, isCountryCode } from '@outage/contract/rules';
+import { describe, expect, it } from 'vitest';
+import { parseDomain } from '../src/services/catalog/domain';
+import type { SeedService } from '../src/services/catalog/seedFile';
+import { ownServices } from './ownList';
+import { buildSeed } from './seed';
+
+const { services, guide, websites } = buildSeed();
+const bySlug = new Map(services.map((service) => [service.slug, service]));
+const namesLike = (pattern: RegExp, among = services): string[] =>
+  among.map(({ name }) => name).filter((name) => pattern.test(name));
+
+describe('services', () => {
+  it('number more than 13,500', () => {
+    expect(services.length).toBeGreaterThan(13_500);
+  });
+
+  it('cover every category from our own list', () => {
+    const own = ownServices();
+    const thin = CATEGORIES.filter(
+      (category) => own.filter((service) => service.category === category).length < 150,
+    );
+    expect(thin).toEqual([]);
+  });
+
+  it('have unique ASCII slugs and known countries', () => {
+    const isSound = ({ slug, countryCodes }: SeedService): boolean =>
+      /^[a-z0-9]+(-[a-z0-9]+)*$/.test(slug) && countryCodes.every(isCountryCode);
+    expect(services.filter((service) => !isSound(service))).toEqual([]);
+    expect(bySlug.size).toBe(services.length);
+  });
+
+  it.each([
+    ['whatsapp', 'WhatsApp'],
+    ['sparkasse-bochum', 'Sparkasse Bochum'],
+    ['bank-of-hawaii', 'Bank of Hawaii'],
+    ['banco-sol-ao', 'Banco Sol'],
+    ['okazaki-shinkin-1552', '岡崎信用金庫'],
+    ['saraswat-co-operative-bank', 'Saraswat Co-operative Bank'],
+    ['zemen-bank', 'Zemen Bank'],
+    ['dhiraagu-isp', 'Dhiraagu'],
+    ['project-zomboid-game', 'Project Zomboid'],
+  ])('keep the slug %s, from which an id is made', (slug, name) => {
+    expect(bySlug.get(slug)?.name).toBe(name);
+  });
+
+  it.each([
+    [/vodafone/i, 'Vodafone'],
+    [/\bhsbc\b/i, 'HSBC'],
+    [/^deutsche bank/i, 'Deutsche Bank'],
+    [/commerzbank/i, 'Commerzbank'],
+    [/^citi(bank)?\b/i, 'Citi'],
+    [/^ecobank/i, 'Ecobank'],
+    [/^digicel\b/i, 'Digicel'],
+    [/mizuho|みずほ銀行/i, 'Mizuho Bank'],
+  ])('hold one entry for %s', (pattern, name) => {
+    expect(namesLike(pattern)).toEqual([name]);
+  });
+
+  it('include no legal suffix, branch, central bank or railway', () => {
+    const junk =
+      / (ltd|limited|plc|gmbh|s\.a|inc)\.?$|branch$|filiale|-alt-|bundesbank|reserve bank of|^bank of (england|japan|ghana)$|gsm-r|ministry/i;
+    const longTail = services.filter(({ tier }) => tier > 3);
+    expect(namesLike(junk, longTail)).toEqual([]);
+  });
+
+  it("wear their own logo, and not a namesake's", () => {
+    const hasLogo = (slug: string): boolean => bySlug.get(slug)!.iconPath !== null;
+    expect(['youtube', 'whatsapp', 'playstation-network'].filter(hasLogo)).toHaveLength(3);
+    expect(['vivo', 'spectrum', 'smart-ph', 'astro', 'max-il'].filter(hasLogo)).toEqual([]);
+  });
+});
+
+describe('guide', () => {
+  it('covers 70 countries', () => {
+    expect(Object.keys(guide)).toHaveLength(70);
+  });
+
+  it('picks five categories in each, all offered there and some of them local', () => {
+    const faulty = Object.entries(guide).filter(([country, slugs]) => {
+      const picks = slugs.map((slug) => bySlug.get(slug)!);
+      const local = picks.filter(({ countryCodes }) => countryCodes.length > 0);
+      return (
+        picks.length !== GUIDE_SIZE ||
+        new Set(picks.map(({ category }) => category)).size !== GUIDE_SIZE ||
+        local.length === 0 ||
+        local.some(({ countryCodes }) => !countryCodes.includes(country))
+      );
+    });
+    expect(faulty).toEqual([]);
+  });
+});
+
+describe('websites', () => {
+  it('are at least 28,000 registrable domains', () => {
+    const isRegistrable = (website: string): boolean => {
+      const parsed = parseDomain(website);
+      return parsed.ok && parsed.domain === website;
+    };
+    expect(new Set(websites).size).toBeGreaterThan(28_000);
+    expect(websites.filter((website) => !isRegistrable(website))).toEqual([]);
+  });
+
+  it('include services and shops, but no adult shop', () => {
+    expect(websites).toEqual(expect.arrayContaining(['whatsapp.com', 'aldi.us']));
+    expect(websites).not.toContain('annsummers.com');
+  });
+});
