@@ -1,6 +1,8 @@
 /** The composition root: builds every service from a database, a clock and the settings. */
 
 import type { Db } from './db/tables';
+import { chooseIntegrations, type Integrations } from './integrations';
+import { composeAccountServices, type AccountServices } from './services/accounts/compose';
 import { openCatalog, type Catalog } from './services/catalog';
 import { Browse } from './services/catalog/browse';
 import { createInstallation, type Installation } from './services/installation';
@@ -23,9 +25,11 @@ export interface Setup {
   assetsDir: string;
   clock: Clock;
   log: Logger;
+  /** In place of those that the settings would choose. */
+  integrations?: Partial<Integrations>;
 }
 
-export interface Backend extends Setup {
+export interface Backend extends Setup, AccountServices {
   catalog: Catalog;
   browse: Browse;
   statuses: Statuses;
@@ -35,14 +39,16 @@ export interface Backend extends Setup {
 }
 
 export async function composeBackend(db: Db, setup: Setup): Promise<Backend> {
-  const { settings, clock } = setup;
+  const { settings, clock, log, local } = setup;
   const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
   const hash = keyedHash(secret);
   const catalog = await openCatalog(db);
   const readStatuses = createStatusReader();
   const statuses = createStatuses(db, clock, readStatuses);
+  const integrations = { ...chooseIntegrations(db, setup), ...setup.integrations };
   return {
     ...setup,
+    ...composeAccountServices({ db, clock, hash, log, local, catalog, statuses, ...integrations }),
     catalog,
     browse: new Browse(catalog, statuses),
     statuses,

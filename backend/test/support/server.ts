@@ -1,6 +1,7 @@
 /** The real backend in this process, on a fresh database, a free port and a clock that tests move. */
 
 import { pino } from 'pino';
+import type { Integrations } from '../../src/integrations';
 import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/startServer';
 import { createApi } from './api';
@@ -33,6 +34,8 @@ export interface TestServerOptions {
   /** Settings, as an operator would give them. */
   env?: Record<string, string>;
   clock?: TestClock;
+  /** Stand-ins for a store, a mail server or a push service. */
+  integrations?: Partial<Integrations>;
   /** To restart on, or share, a database. The caller then removes it. */
   storage?: TestStorage;
 }
@@ -48,6 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     demo,
     assetsDir: ASSETS,
     clock,
+    integrations: options.integrations,
     log: pino({}, { write: (line) => logs.push(line) }),
   });
   return {

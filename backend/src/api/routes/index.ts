@@ -1,19 +1,38 @@
 /** Every resource of the API. */
 
 import type { Backend } from '../../backend';
+import { guardAccess } from '../access';
 import type { App } from '../types';
+import { accountRoutes } from './account';
+import { alertRoutes } from './alerts';
+import { authRoutes } from './auth';
+import { blockRoutes } from './blocks';
+import { commentRoutes } from './comments';
+import { flagRoutes } from './flags';
 import { homeRoutes } from './home';
+import { planRoutes } from './plans';
 import { reportRoutes } from './reports';
+import { savedRoutes } from './saved';
 import { serverRoutes } from './server';
 import { serviceRoutes } from './services';
 import { statusRoutes } from './status';
 import { websiteRoutes } from './websites';
 
 export const ROUTES: ((api: App, backend: Backend) => void)[] = [
+  // First, since it covers only the routes that follow it.
+  guardAccess,
   serverRoutes,
   homeRoutes,
   serviceRoutes,
   websiteRoutes,
   statusRoutes,
   reportRoutes,
+  authRoutes,
+  accountRoutes,
+  savedRoutes,
+  alertRoutes,
+  commentRoutes,
+  flagRoutes,
+  blockRoutes,
+  planRoutes,
 ];

@@ -16,6 +16,7 @@ export function reportRoutes(api: App, { catalog, reports }: Backend): void {
   api.post(
     '/targets/:id/reports',
     {
+      config: { access: 'optional' },
       schema: {
         summary: 'Report a problem',
         params: idParams,
@@ -28,7 +29,7 @@ export function reportRoutes(api: App, { catalog, reports }: Backend): void {
     },
     async (request, reply) => {
       const filed = await reports.file(await catalog.entry(request.params.id), request.body, {
-        userId: null,
+        userId: request.sender?.id ?? null,
         network: networkOf(request),
         idempotencyKey: request.headers['idempotency-key'] ?? null,
       });

@@ -1,11 +1,12 @@
 /** The tables as Kysely sees them: camel case here, snake case in the database and in raw SQL. */
 
 import type { Kysely } from 'kysely';
+import type { AccountTables } from './accounts';
 import type { CatalogTables } from './catalog';
 import type { ReportTables } from './reports';
 import type { ServerTables } from './server';
 
-export type Tables = ServerTables & CatalogTables & ReportTables;
+export type Tables = ServerTables & CatalogTables & ReportTables & AccountTables;
 
 /** A connection pool or a transaction. Inside a transaction, use only its own handle. */
 export type Db = Kysely<Tables>;

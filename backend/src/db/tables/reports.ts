@@ -17,6 +17,8 @@ interface Report {
   deviceHash: string | null;
   idempotencyKey: string | null;
   note: string | null;
+  /** Flagged often enough to be withheld until a curator has reviewed it. */
+  noteHidden: Generated<boolean>;
 }
 
 /** One row for each counted report from a public network, for as long as it is in the window. */

@@ -13,15 +13,22 @@ const SHOWN = 20;
 export async function recentReports(db: Db, query: RecentQuery, now: number): Promise<Report[]> {
   const rows = await db
     .selectFrom('reports')
-    .select(['id', 'problemType', 'note', 'createdAt'])
+    .select(['id', 'problemType', 'note', 'noteHidden', 'createdAt'])
     .where('targetId', '=', query.targetId)
     .where('countryCode', '=', query.countryCode)
     .where('createdAt', '>', new Date(now - DAY))
     .where('voided', '=', false)
-    .$if(query.withNote, (reports) => reports.where('note', 'is not', null))
+    .$if(query.withNote, (reports) =>
+      reports.where('note', 'is not', null).where('noteHidden', '=', false),
+    )
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(SHOWN)
     .execute();
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return rows.map(({ id, problemType, note, noteHidden, createdAt }) => ({
+    id,
+    problemType,
+    note: noteHidden ? null : note,
+    createdAt: createdAt.toISOString(),
+  }));
 }

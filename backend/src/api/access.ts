@@ -1,0 +1,55 @@
+/** Who may call a route. Its `config.access` sets both its guard and its OpenAPI `security`. */
+
+import type { FastifyRequest } from 'fastify';
+import type { Backend } from '../backend';
+import { notSignedIn, type User } from '../services/accounts/users';
+import { Refusal } from '../support/errors';
+import type { App } from './types';
+
+/** With `optional` a guest passes, but a bad token does not. A route that names none ignores tokens. */
+type Access = 'optional' | 'user' | 'curator';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Null for a guest, and on every route that names no `access`. */
+    sender: User | null;
+  }
+}
+
+const BEARER = /^Bearer +(\S+)$/i;
+
+export function userOf({ sender }: FastifyRequest): User {
+  if (!sender) throw notSignedIn();
+  return sender;
+}
+
+/** Covers the routes that are added after it. */
+export function guardAccess(api: App, { accounts }: Backend): void {
+  async function admit(request: FastifyRequest, access: Access): Promise<void> {
+    const { authorization } = request.headers;
+    if (authorization === undefined && access === 'optional') return;
+    const token = BEARER.exec(authorization ?? '')?.[1];
+    const user = token && (await accounts.identify(token));
+    if (!user) throw notSignedIn();
+    if (access === 'curator' && !user.curator) {
+      throw new Refusal('forbidden', 'Only a curator can do this.');
+    }
+    request.sender = user;
+  }
+
+  api.decorateRequest('sender', null);
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) return;
+    const security: Record<string, string[]>[] = [{ bearer: [] }];
+    if (access === 'optional') security.push({});
+    route.schema = { ...route.schema, security };
+    route.onRequest = [
+      (request: FastifyRequest) => admit(request, access),
+      ...[route.onRequest ?? []].flat(),
+    ];
+  });
+}

@@ -1,0 +1,56 @@
+/** Reading, posting and deleting comments. */
+
+import { comment, commentList, commentsQuery, idParams, newComment } from '@outage/contract';
+import type { Backend } from '../../backend';
+import { userOf } from '../access';
+import { networkOf } from '../network';
+import { NO_CONTENT, noContent } from '../noContent';
+import type { App } from '../types';
+
+export function commentRoutes(api: App, { catalog, comments }: Backend): void {
+  api.get(
+    '/targets/:id/comments',
+    {
+      schema: {
+        summary: "A page of an entry's comments, newest first",
+        params: idParams,
+        querystring: commentsQuery,
+        response: { 200: commentList },
+      },
+    },
+    ({ params, query }, reply) =>
+      reply.shared(async () => comments.page((await catalog.entry(params.id)).id, query.cursor)),
+  );
+
+  api.post(
+    '/targets/:id/comments',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Post a comment',
+        params: idParams,
+        body: newComment,
+        response: { 201: comment },
+      },
+    },
+    async (request, reply) => {
+      const { id } = await catalog.entry(request.params.id);
+      const posted = await comments.post(
+        userOf(request),
+        id,
+        request.body.body,
+        networkOf(request),
+      );
+      return reply.code(201).send(posted);
+    },
+  );
+
+  api.delete(
+    '/comments/:id',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Delete your own comment', params: idParams, response: NO_CONTENT },
+    },
+    (request, reply) => noContent(reply, comments.remove(userOf(request), request.params.id)),
+  );
+}

@@ -1,0 +1,16 @@
+/** How the server asks a store about a receipt. */
+
+import type { Entitlement, PaidPlan } from '@outage/contract';
+
+export interface Verdict {
+  source: Exclude<Entitlement['source'], 'none'>;
+  /** The same through every renewal and plan change of one subscription. */
+  purchaseId: string;
+  /** Null once the store confirms that the subscription has ended. */
+  active: { plan: PaidPlan; expiresAt: Date } | null;
+}
+
+export interface ReceiptVerifier {
+  /** Null for a receipt that the store disowns. Rejects, within seconds, if the store is down. */
+  verify(receipt: string): Promise<Verdict | null>;
+}

@@ -1,0 +1,107 @@
+/** Rate limits, counted in the database so that all backend processes act as one. */
+
+import { HOUR, MINUTE } from '@outage/contract';
+import { sql } from 'kysely';
+import type { Db } from '../../db/tables';
+import type { Clock } from '../../support/clock';
+import { Refusal } from '../../support/errors';
+import type { KeyedHash } from '../../support/keyedHash';
+
+interface Limit {
+  /** Starts with the first attempt. */
+  period: number;
+  perAccount?: number;
+  perNetwork?: number;
+}
+
+export const ATTEMPT_LIMITS = {
+  signIn: { period: 15 * MINUTE, perAccount: 10, perNetwork: 100 },
+  signUp: { period: HOUR, perNetwork: 20 },
+  reset: { period: HOUR, perAccount: 3, perNetwork: 20 },
+  resetConfirm: { period: HOUR, perAccount: 10, perNetwork: 20 },
+  deletion: { period: 15 * MINUTE, perAccount: 5 },
+  comment: { period: 10 * MINUTE, perAccount: 10, perNetwork: 100 },
+  flag: { period: HOUR, perAccount: 30, perNetwork: 100 },
+  receipt: { period: HOUR, perAccount: 30 },
+} satisfies Record<string, Limit>;
+
+type Action = keyof typeof ATTEMPT_LIMITS;
+
+export interface Actor {
+  /** The account's address, whether or not there is such an account. */
+  email?: string;
+  /** Null for a local client, which has no limit. */
+  network?: string | null;
+}
+
+export class Attempts {
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+    private readonly hash: KeyedHash,
+  ) {}
+
+  /** Counts the attempt before `work` runs, so that the limit holds for concurrent requests. */
+  async limit<Result>(action: Action, actor: Actor, work: () => Promise<Result>): Promise<Result> {
+    const { period, perAccount, perNetwork }: Limit = ATTEMPT_LIMITS[action];
+    const counted: string[] = [];
+    // The network comes first, so that one over its limit cannot use up anyone's own.
+    for (const [subject, allowed] of [
+      [actor.network, perNetwork],
+      [actor.email, perAccount],
+    ] as const) {
+      if (!subject || !allowed) continue;
+      const subjectHash = this.hash(subject);
+      await this.count(subjectHash, action, allowed, period);
+      counted.push(subjectHash);
+    }
+    try {
+      return await work();
+    } catch (error) {
+      const wasShed = error instanceof Refusal && error.code === 'unavailable';
+      if (wasShed) for (const subjectHash of counted) await this.giveBack(subjectHash, action);
+      throw error;
+    }
+  }
+
+  /** Forgets an account's attempts at one action, or at all of them. */
+  async forget(db: Db, email: string, action?: Action): Promise<void> {
+    const rows = db.deleteFrom('attempts').where('subjectHash', '=', this.hash(email));
+    await (action ? rows.where('action', '=', action) : rows).execute();
+  }
+
+  private async count(
+    subjectHash: string,
+    action: Action,
+    allowed: number,
+    period: number,
+  ): Promise<void> {
+    const now = this.clock.now();
+    const lapsed = sql`a.expires_at <= ${new Date(now)}`;
+    const { rows } = await sql`
+      insert into attempts as a (subject_hash, action, used, expires_at)
+      values (${subjectHash}, ${action}, 1, ${new Date(now + period)})
+      on conflict (subject_hash, action) do update set
+        used = case when ${lapsed} then 1 else a.used + 1 end,
+        expires_at = case when ${lapsed} then excluded.expires_at else a.expires_at end
+      where ${lapsed} or a.used < ${allowed}
+      returning 1`.execute(this.db);
+    if (rows.length > 0) return;
+
+    const spent = await this.db
+      .selectFrom('attempts')
+      .select('expiresAt')
+      .where((eb) => eb.and({ subjectHash, action }))
+      .executeTakeFirst();
+    const wait = (spent?.expiresAt.getTime() ?? now) - now;
+    throw new Refusal('too_many_attempts', 'Too many attempts. Try again later.', wait);
+  }
+
+  private async giveBack(subjectHash: string, action: Action): Promise<void> {
+    await this.db
+      .updateTable('attempts')
+      .set((eb) => ({ used: eb('used', '-', 1) }))
+      .where((eb) => eb.and({ subjectHash, action }))
+      .execute();
+  }
+}

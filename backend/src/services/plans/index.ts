@@ -1,0 +1,130 @@
+/** The plan that an account holds, kept in step with the store. */
+
+import { DAY, PLANS, type Entitlement, type PlanList } from '@outage/contract';
+import type { Db } from '../../db/tables';
+import type { EntitlementTable } from '../../db/tables/accounts';
+import type { ReceiptVerifier, Verdict } from '../../integrations/receipts/verifier';
+import { Refusal } from '../../support/errors';
+import type { Logger } from '../../support/logger';
+import type { AccountNeeds } from '../accounts/needs';
+import { asUser, lockUser, type User } from '../accounts/users';
+import { switchOffBeyond } from '../alerts/toggles';
+import { PLAN_LIMITS } from './limits';
+import { claimPurchase, readHeld, recordVerdict } from './records';
+
+interface Needs extends AccountNeeds {
+  verifier?: ReceiptVerifier;
+  /** Sandbox receipts and their plans hold in local mode only. */
+  local: boolean;
+  log: Logger;
+}
+
+const RECHECK_AFTER = DAY;
+const RECHECK_BATCH = 100;
+const FREE: Entitlement = {
+  plan: 'free',
+  limits: PLAN_LIMITS.free,
+  source: 'none',
+  expiresAt: null,
+};
+
+export class Plans {
+  constructor(private readonly needs: Needs) {}
+
+  list(): PlanList {
+    return {
+      items: PLANS.map((plan) => ({ plan, limits: PLAN_LIMITS[plan] })),
+      purchasable: this.needs.verifier !== undefined,
+    };
+  }
+
+  /** As last verified. It asks no store, so it can run inside a transaction. */
+  async stored(db: Db, userId: string): Promise<Entitlement> {
+    const held = await readHeld(db, userId);
+    if (!held || !this.honours(held)) return FREE;
+    const { plan, source, expiresAt } = held;
+    return { plan, limits: PLAN_LIMITS[plan], source, expiresAt: expiresAt.toISOString() };
+  }
+
+  /** Asks the store again first, if the plan has run out or its last answer is a day old. */
+  async sync({ id }: User): Promise<Entitlement> {
+    const { db, clock } = this.needs;
+    const held = await readHeld(db, id);
+    const now = clock.now();
+    const isDue = ({ expiresAt, lastVerifiedAt }: EntitlementTable): boolean =>
+      expiresAt.getTime() <= now || now - lastVerifiedAt.getTime() > RECHECK_AFTER;
+    if (held && isDue(held)) await this.recheck(held);
+    return asUser(db, id, (trx) => this.enforce(trx, id));
+  }
+
+  async redeem({ id, email }: User, receipt: string): Promise<Entitlement> {
+    const { db, clock, attempts, verifier } = this.needs;
+    if (!verifier) throw new Refusal('not_configured', 'This server cannot verify purchases.');
+    return attempts.limit('receipt', { email }, async () => {
+      const verdict = await this.ask(receipt);
+      if (verdict === undefined) {
+        throw new Refusal('unavailable', 'The store does not answer. Use Restore in a moment.');
+      }
+      if (!verdict || !this.honours(verdict)) {
+        throw new Refusal('invalid_receipt', 'The store does not know this purchase.');
+      }
+      return asUser(db, id, async (trx) => {
+        const purchaseKey = await claimPurchase(trx, id, verdict);
+        await recordVerdict(trx, { userId: id, purchaseKey, receipt }, verdict, clock.now());
+        return this.enforce(trx, id);
+      });
+    });
+  }
+
+  /** Ends lapsed plans, and with them their alerts, for accounts that never open the app. */
+  async recheckLapsed(): Promise<void> {
+    const { db, clock, local } = this.needs;
+    const lapsed = await db
+      .selectFrom('entitlements')
+      .selectAll()
+      .where((eb) => {
+        const expired = eb('expiresAt', '<=', new Date(clock.now()));
+        return local ? expired : expired.or('source', '=', 'sandbox');
+      })
+      // At random, so that receipts that get no answer cannot hold up the others.
+      .orderBy((eb) => eb.fn('random'))
+      .limit(RECHECK_BATCH)
+      .execute();
+    for (const held of lapsed) await this.recheck(held);
+  }
+
+  private honours({ source }: Pick<Verdict, 'source'>): boolean {
+    return source !== 'sandbox' || this.needs.local;
+  }
+
+  /** Undefined when the store gives no answer. */
+  private async ask(receipt: string): Promise<Verdict | null | undefined> {
+    try {
+      return await this.needs.verifier?.verify(receipt);
+    } catch (error) {
+      // The message may quote the receipt.
+      const { name, code } = error as NodeJS.ErrnoException;
+      this.needs.log.error({ type: name, code }, 'receipt check failed');
+      return undefined;
+    }
+  }
+
+  private async recheck(held: EntitlementTable): Promise<void> {
+    const { db, clock } = this.needs;
+    const verdict = this.honours(held) ? await this.ask(held.receipt) : null;
+    if (verdict === undefined) return;
+    await db.transaction().execute(async (trx) => {
+      await lockUser(trx, held.userId);
+      // A purchase or a deletion may have come while the store was answering.
+      if ((await readHeld(trx, held.userId))?.receipt !== held.receipt) return;
+      await recordVerdict(trx, held, verdict, clock.now());
+      await this.enforce(trx, held.userId);
+    });
+  }
+
+  private async enforce(trx: Db, userId: string): Promise<Entitlement> {
+    const entitlement = await this.stored(trx, userId);
+    await switchOffBeyond(trx, userId, entitlement.limits.maxAlerts);
+    return entitlement;
+  }
+}

@@ -1,0 +1,46 @@
+/** Stored purchases and entitlements. The writes need the user's lock. */
+
+import type { Db } from '../../db/tables';
+import type { EntitlementTable } from '../../db/tables/accounts';
+import type { Verdict } from '../../integrations/receipts/verifier';
+import { Refusal } from '../../support/errors';
+
+export function readHeld(db: Db, userId: string): Promise<EntitlementTable | undefined> {
+  return db.selectFrom('entitlements').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
+/** Returns the purchase's key, unless another account holds it. */
+export async function claimPurchase(trx: Db, userId: string, verdict: Verdict): Promise<string> {
+  const purchaseKey = `${verdict.source}:${verdict.purchaseId}`;
+  const owner = await trx
+    .insertInto('purchases')
+    .values({ userId, purchaseKey })
+    .onConflict((conflict) => conflict.column('purchaseKey').doUpdateSet({ purchaseKey }))
+    .returning('userId')
+    .executeTakeFirstOrThrow();
+  if (owner.userId === userId) return purchaseKey;
+  throw new Refusal('receipt_taken', 'This purchase belongs to another account.');
+}
+
+/** A purchase that has ended takes away only the plan that it gave. */
+export async function recordVerdict(
+  trx: Db,
+  { userId, purchaseKey, receipt }: Pick<EntitlementTable, 'userId' | 'purchaseKey' | 'receipt'>,
+  verdict: Verdict | null,
+  now: number,
+): Promise<void> {
+  if (!verdict?.active) {
+    await trx
+      .deleteFrom('entitlements')
+      .where((eb) => eb.and({ userId, purchaseKey }))
+      .execute();
+    return;
+  }
+  const { source, active } = verdict;
+  const held = { ...active, source, purchaseKey, receipt, lastVerifiedAt: new Date(now) };
+  await trx
+    .insertInto('entitlements')
+    .values({ userId, ...held })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(held))
+    .execute();
+}

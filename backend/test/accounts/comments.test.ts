@@ -1,0 +1,123 @@
+/** Comments, flags on comments and notes, and blocks. */
+
+import { MINUTE, type Comment } from '@outage/contract';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { serviceIds, signUp, tally, times, type TestUser } from '../support/accounts';
+import { startTestServer, type TestServer } from '../support/server';
+
+let server: TestServer;
+let author: TestUser;
+let readers: TestUser[];
+let unused: string[];
+let targetId: string;
+beforeAll(async () => {
+  server = await startTestServer();
+  author = await signUp(server.api);
+  readers = await times(4, () => signUp(server.api));
+  unused = await serviceIds(server, 30);
+});
+beforeEach(() => {
+  targetId = unused.pop()!;
+  server.clock.advance(10 * MINUTE);
+});
+afterAll(() => server.stop());
+
+const post = (body: string) => author.call('POST', `/targets/${targetId}/comments`, { body });
+const page = async (query = '') =>
+  (await server.api.get(`/targets/${targetId}/comments${query}`)).body;
+const bodies = (items: Comment[]) => items.map((item) => item.body);
+
+test.each([
+  ['500 emoji', '😀'.repeat(500), '😀'.repeat(500)],
+  ['500 decomposed letters', 'e\u0301'.repeat(500), 'é'.repeat(500)],
+  ['markup, SQL and a formula', " <script> '; -- =1+1 ", "<script> '; -- =1+1"],
+  ['an email address', 'Write to bob@example.org', 'Write to •••'],
+])('a comment of %s is shown to guests as text', async (_, typed, shown) => {
+  const reply = await post(typed);
+  expect([reply.status, reply.body.body, reply.body.author]).toEqual([201, shown, author.handle]);
+  expect((await page()).items).toEqual([reply.body]);
+});
+
+test.each([
+  ['501 emoji', '😀'.repeat(501)],
+  ['251 emoji with a skin tone', '👍🏽'.repeat(251)],
+  ['only spaces', '   '],
+  ['NUL', 'a\0b'],
+  ['a lone surrogate', 'a\ud83d'],
+])('a comment of %s is refused', async (_, typed) => {
+  expect((await post(typed)).status).toBe(400);
+});
+
+test('pages run newest first, and survive new and deleted comments', async () => {
+  for (let number = 1; number <= 23; number++) {
+    server.clock.advance(2 * MINUTE);
+    await post(`${number}`);
+  }
+  const first = await page();
+  expect(bodies(first.items)).toEqual(Array.from({ length: 20 }, (_, index) => `${23 - index}`));
+  await post('newer');
+  await author.must('DELETE', `/comments/${first.nextCursor}`);
+  const second = await page(`?cursor=${first.nextCursor}`);
+  expect([bodies(second.items), second.nextCursor]).toEqual([['3', '2', '1'], undefined]);
+});
+
+test('an account posts ten comments in ten minutes, also all at once', async () => {
+  expect(tally(await times(13, () => post('again')))).toEqual({ 201: 10, 429: 3 });
+});
+
+describe.each([
+  {
+    kind: 'comment' as const,
+    path: 'comments',
+    write: async () => (await post('rude')).body.id,
+    isShown: async () => (await page()).items.length > 0,
+  },
+  {
+    kind: 'note' as const,
+    path: 'reports',
+    write: async () =>
+      (await server.api.report(targetId, { note: 'rude' }, { token: author.token })).body.report.id,
+    async isShown() {
+      const path = `/targets/${targetId}/reports?country=DE`;
+      const [all, noted] = [await server.api.get(path), await server.api.get(`${path}&withNote=1`)];
+      expect(all.body.items).toHaveLength(1);
+      return all.text.includes('rude') || noted.body.items.length > 0;
+    },
+  },
+])('a $kind', ({ kind, path, write, isShown }) => {
+  const flag = (user: TestUser, id: string) => user.call('POST', `/${path}/${id}/flag`);
+
+  test("takes one flag from each user, and none from its author's", async () => {
+    const id = await write();
+    expect(tally(await times(3, () => flag(readers[0]!, id)))).toEqual({ 204: 3 });
+    await flag(readers[1]!, id);
+    expect((await flag(author, id)).status).toBe(403);
+    expect(await isShown()).toBe(true);
+  });
+
+  test('is hidden by three flags at once, until they are dismissed', async () => {
+    const id = await write();
+    await times(3, (index) => flag(readers[index]!, id));
+    expect(await isShown()).toBe(false);
+    await server.backend.flags.dismiss({ kind, id });
+    await times(4, (index) => flag(readers[index]!, id));
+    expect(await isShown()).toBe(true);
+  });
+});
+
+test('a report without a note cannot be flagged, and flags are limited', async () => {
+  const { id } = (await server.api.report(targetId)).body.report;
+  const user = await signUp(server.api);
+  const replies = await times(32, () => user.call('POST', `/reports/${id}/flag`));
+  expect(tally(replies)).toEqual({ 404: 30, 429: 2 });
+});
+
+test('a user blocks and unblocks an author', async () => {
+  const reader = readers[0]!;
+  await times(2, () => reader.must('PUT', `/blocks/${author.handle}`));
+  expect(await reader.must('GET', '/blocks')).toEqual({ items: [{ handle: author.handle }] });
+  expect((await reader.call('PUT', `/blocks/${reader.handle}`)).status).toBe(403);
+  expect((await reader.call('PUT', '/blocks/nobody')).status).toBe(404);
+  await reader.must('DELETE', `/blocks/${author.handle}`);
+  expect(await reader.must('GET', '/blocks')).toEqual({ items: [] });
+});
