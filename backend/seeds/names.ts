@@ -17,7 +17,7 @@ const QUOTED = /(?:^|\s)['"]+(.{3,}?)['"]+(?:[\s,(]|$)/;
 const REMARK = /\s*\(.*?(?:\)|$)/g;
 const LOOSE_START = /^['"]+/;
 const LOOSE_END =
-  /(?:[\s,.'"/-]|\s(?:and|et|und|&|the|of|de|(?<!(?:and|&) )(?:co|company)|corporation|public))+$/i;
+  /(?:[\s,.'"/-]|\s(?:and|et|und|&|the|of|de|(?<!(?:and|&) )(?:co|company)|(?<!banking )corporation|public))+$/i;
 
 export function cleanName(legalName: string): string {
   const tidy = legalName
