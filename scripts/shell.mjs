@@ -27,13 +27,21 @@ export function startNode(args, { cwd = ROOT, env } = {}) {
 }
 
 /**
- * Runs a script to its end. If it fails, so does this process.
+ * Runs a script to its end, and rejects if it fails.
  * @param {Parameters<typeof startNode>} call
  */
 export async function runNode(...call) {
   const [code] = await once(startNode(...call), 'exit');
-  if (code !== 0) process.exit(code ?? 1);
+  if (code !== 0) throw new ScriptFailed();
 }
+
+/** The script has said why, so this process ends without a stack trace of its own. */
+class ScriptFailed extends Error {}
+
+process.on('uncaughtException', (error) => {
+  if (!(error instanceof ScriptFailed)) console.error(error);
+  process.exit(1);
+});
 
 /** @param {string} path An installed package's script. */
 export const installed = (path) => join(ROOT, 'node_modules', path);

@@ -1,6 +1,7 @@
 /** Opens the embedded database or a PostgreSQL server, behind the same driver and the same SQL. */
 
 import { join } from 'node:path';
+import { MINUTE, SECOND } from '@outage/contract';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { OperatorError, overloaded } from '../support/errors';
@@ -46,8 +47,10 @@ function embedded(dataDir: string): Connections {
 function server(connectionString: string): Connections {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
+    // A process that hangs must not hold a lock against the others for good.
+    idle_in_transaction_session_timeout: MINUTE,
     // Compiling a query takes longer than any of ours runs.
     options: '-c jit=off',
   });

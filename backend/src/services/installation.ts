@@ -1,6 +1,7 @@
 /** What a server says about itself. */
 
-import { stateAtAge, type About, type Health } from '@outage/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND, stateAtAge, type About, type Health } from '@outage/contract';
 import { version } from '../../../package.json';
 import type { Db } from '../db/tables';
 import type { Clock } from '../support/clock';
@@ -20,6 +21,8 @@ interface Needs {
   contactEmail?: string;
 }
 
+const HEALTH_PATIENCE = 5 * SECOND;
+
 export function createInstallation({ db, clock, catalog, contactEmail }: Needs): Installation {
   const row = db
     .selectFrom('installation')
@@ -27,9 +30,12 @@ export function createInstallation({ db, clock, catalog, contactEmail }: Needs):
 
   return {
     async health() {
-      const { lastSweepAt, websiteCount } = await row.executeTakeFirstOrThrow().catch(() => {
-        throw new Refusal('unavailable', 'The database does not answer.');
-      });
+      const found = await Promise.race([
+        row.executeTakeFirst().catch(() => undefined),
+        sleep(HEALTH_PATIENCE, undefined, { ref: false }),
+      ]);
+      if (!found) throw new Refusal('unavailable', 'The database does not answer.');
+      const { lastSweepAt, websiteCount } = found;
       if (stateAtAge('normal', clock.now() - lastSweepAt.getTime()) === 'unknown') {
         throw new Refusal(
           'unavailable',

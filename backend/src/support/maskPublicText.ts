@@ -2,6 +2,7 @@
 
 import { LinkifyIt } from 'linkify-it';
 import {
+  DataSet,
   RegExpMatcher,
   TextCensor,
   englishDataset,
@@ -12,7 +13,22 @@ import topLevelDomains from 'tlds' with { type: 'json' };
 const MASK = '•••';
 
 const links = new LinkifyIt({ fuzzyLink: true }).tlds(topLevelDomains);
-const abuse = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
+
+/** On the English list, but everyday words in other languages: a subscription, "how", "over"... */
+const EVERYDAY_WORDS = ['abo', 'anal', 'cum', 'dick', 'negro', 'semen', 'sex', 'slut'];
+const FRENCH_DELAYS = ['de', 'du', 'en', 'le', 'un'].map((word) => `${word} retard`);
+/** A match counts only as a word of its own, or "Fukuoka" and "análise" would be masked. */
+const WORD_END = /^(?:s|es|e?rs?|e?d|in[g']?|a|y|t?ty|g?ots?|holes?)?(?!\p{L})/iu;
+
+const english = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .removePhrasesIf(({ metadata }) => EVERYDAY_WORDS.includes(metadata?.originalWord ?? ''))
+  .build();
+const abuse = new RegExpMatcher({
+  ...englishRecommendedTransformers,
+  blacklistedTerms: english.blacklistedTerms,
+  whitelistedTerms: [...(english.whitelistedTerms ?? []), ...FRENCH_DELAYS],
+});
 const censor = new TextCensor().setStrategy(() => MASK);
 
 /** Seven digits or more, as people space phone, card and account numbers. */
@@ -27,9 +43,17 @@ function maskLinks(text: string): string {
   );
 }
 
+function maskAbuse(text: string): string {
+  const words = abuse
+    .getAllMatches(text)
+    .filter(({ startIndex }) => !/\p{L}/u.test(text.charAt(startIndex - 1)))
+    .filter(({ endIndex }) => WORD_END.test(text.slice(endIndex + 1)));
+  return censor.applyTo(text, words);
+}
+
 export function maskPublicText(text: string): string {
   const masked = maskLinks(text).replace(LONG_NUMBER, (run) =>
     HARMLESS_NUMBER.test(run) ? run : MASK,
   );
-  return censor.applyTo(masked, abuse.getAllMatches(masked));
+  return maskAbuse(masked);
 }

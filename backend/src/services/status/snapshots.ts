@@ -7,6 +7,7 @@ import {
   DAY_MINUTES,
   firstMinuteOfHour,
   firstMinuteOfWindow,
+  keyOf,
   minuteOf,
   pairColumns,
   type Pair,
@@ -91,10 +92,24 @@ async function announceOutages(trx: Db, pairs: Pair[], now: number): Promise<voi
   );
 }
 
+function baselineOf({ earlierDays, storedBaseline }: Measure): number {
+  return earlierDays ? baselineFor(earlierDays) : storedBaseline;
+}
+
+/** By pair key. A pair without recent reports has no snapshot, but still a usual count. */
+export async function readBaselines(
+  db: Db,
+  pairs: Pair[],
+  now: number,
+): Promise<Map<string, number>> {
+  const measures = pairs.length > 0 ? await measure(db, pairs, { now }) : [];
+  return new Map(measures.map((found) => [keyOf(found), baselineOf(found)]));
+}
+
 /** Needs the `reports` lock, and pairs that are distinct. */
 export async function refreshSnapshots(trx: Db, pairs: Pair[], refresh: Refresh): Promise<void> {
   const verdicts = (await measure(trx, pairs, refresh)).map((found): Verdict => {
-    const baseline = found.earlierDays ? baselineFor(found.earlierDays) : found.storedBaseline;
+    const baseline = baselineOf(found);
     return { ...found, baseline, state: stateFor(found.reportCount, baseline) };
   });
   const isQuiet = ({ hourCount, totalCount }: Verdict): boolean => hourCount + totalCount === 0;

@@ -1,4 +1,4 @@
-/** Reads the full status of many pairs in two queries. */
+/** Reads the full status of many pairs in a few queries. */
 
 import { stateFor, type Status } from '@outage/contract';
 import { LRUCache } from 'lru-cache';
@@ -7,6 +7,7 @@ import { badgeOf, readSnapshots, type Snapshots } from './badges';
 import { quarterOf, readBars } from './bars';
 import { HISTORY_BARS, OPEN_BARS, activityOf, historyOf, type History } from './chart';
 import { distinctPairs, keyOf, type Pair } from './pairs';
+import { readBaselines } from './snapshots';
 
 /** Answers each pair at its own index. Equal pairs share one object. */
 export type StatusReader = (db: Db, pairs: Pair[], now: number) => Promise<Status[]>;
@@ -31,6 +32,8 @@ export function createStatusReader(): StatusReader {
     const quarter = quarterOf(now);
     const snapshots = await readSnapshots(db, pairs, { withOutages: true });
     const outages = outagesByTarget(snapshots, now);
+    const quiet = pairs.filter((pair) => !snapshots.byPair.has(keyOf(pair)));
+    const quietBaselines = await readBaselines(db, quiet, now);
 
     const requests = pairs.map((pair) => {
       const historyKey = `${keyOf(pair)} ${quarter} ${snapshots.countsRevision}`;
@@ -48,7 +51,7 @@ export function createStatusReader(): StatusReader {
       const {
         reportCount = 0,
         totalCount = 0,
-        baseline = 1,
+        baseline = quietBaselines.get(keyOf(request)) ?? 1,
       } = snapshots.byPair.get(keyOf(request)) ?? {};
       statuses.set(keyOf(request), {
         ...badgeOf(request, snapshots, now),

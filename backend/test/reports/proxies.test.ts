@@ -1,0 +1,54 @@
+import { describe, expect, test } from 'vitest';
+import { sharedServer } from '../support/sharedServer';
+
+const ELSEWHERE = { TRUST_PROXY: '10.1.2.3' };
+
+describe('a proxy that is not in TRUST_PROXY', () => {
+  const production = sharedServer({ local: false, env: ELSEWHERE });
+  const local = sharedServer({ env: ELSEWHERE });
+
+  test.each([
+    { 'x-forwarded-for': '203.0.113.9' },
+    { forwarded: 'for=203.0.113.9' },
+    { 'x-real-ip': '203.0.113.9' },
+  ])('has its write refused, naming the setting: %j', async (headers) => {
+    const target = await production.api.idOf('steam');
+    const { status, body } = await production.api.report(target, {}, { headers });
+    expect([status, body.code]).toEqual([403, 'untrusted_proxy']);
+    expect(body.message).toContain('TRUST_PROXY');
+    const read = await production.api.get(`/targets/${target}/status?country=DE`, { headers });
+    expect([read.status, read.body.reportCount]).toEqual([200, 0]);
+  });
+
+  test("is not believed in local mode, so the client's own header changes nothing", async () => {
+    const target = await local.api.idOf('steam');
+    await local.api.reportMany(target, 25, {}, { from: '203.0.113.9' });
+    expect((await local.api.status(target)).reportCount).toBe(25);
+  });
+});
+
+describe('behind a trusted proxy', () => {
+  const server = sharedServer({ local: false });
+
+  test('a second, unlisted proxy is refused too', async () => {
+    const reply = await server.api.report(
+      await server.api.idOf('steam'),
+      {},
+      { from: '203.0.113.9, 10.0.0.7' },
+    );
+    expect(reply.body.code).toBe('untrusted_proxy');
+  });
+
+  test('a flooding network is cut off before the database, and no other is', async () => {
+    const target = await server.api.idOf('netflix');
+    const flood = [];
+    while (flood.length < 6000 && flood.at(-1)?.status !== 429) {
+      const send = () =>
+        server.api.post(`/targets/${target}/reports`, {}, { from: '203.0.113.66' });
+      flood.push(...(await Promise.all(Array.from({ length: 100 }, send))));
+    }
+    expect(flood.at(-1)!.body.code).toBe('too_many_attempts');
+    expect(Number(flood.at(-1)!.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect((await server.api.report(target, {}, { from: '203.0.113.67' })).status).toBe(201);
+  });
+});
