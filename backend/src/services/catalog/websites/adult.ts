@@ -3,6 +3,8 @@
  * the domain is still found by exact match.
  */
 
+import { unicodeSpelling } from './spelling';
+
 const anyOf = (patterns: string): string => patterns.trim().split(/\s+/).join('|');
 
 const ADULT = new RegExp(
@@ -14,6 +16,9 @@ const ADULT = new RegExp(
     incest shemale slut whore escort nude naked bokep xxnx redgifs motherless missav javhd jable
     supjav 18comic 18av adult(?:video|film|game|time|friend|work|chat) fap(?:ello|house|ality)
     thisvid noodlemagazine txxx beeg drtuber tnaflix futanari ecchi yaoi lewd smut horny putas
+    upskirt swinger fetlife luxuretv listcrawler skokka skipthegames anybunny eroterest antarvasna
+    sxyprn simpcity f95zone boyfriendtv yadong imagefap javtv ^xh(?!t?ml|osa) ^fuq\\. ^hitomi\\.la
+    порно секс 色情 成人 エロ アダルト 야동 โป๊ หนังx سكس
     (?:^|[.-])(?:jav(?!a|i|e)|thot|fap|ero[-.]|av\\d|anal[-.]) jav\\. \\.(?:adult|cam|tube)$`),
 );
 
@@ -21,10 +26,12 @@ const ADULT = new RegExp(
 const INNOCENT = new RegExp(
   anyOf(`
     (?:es|sus|middle|wes|uni|sen)sex sex(?:tant|ton|tet|ta) s-?ex(?:p|ch|tr|am|ec|cel|hib) seks(?:jon|i[oy])
-    porni[cn] milford hamilf petits titsch nudeln snaked (?<=t)horny computas disputas slutsk`),
+    porni[cn] milford hamilf petits titsch nudeln snaked (?<=t)horny computas disputas slutsk
+    euxvideo jerome xxxl komilfo`),
   'g',
 );
 
 export function looksAdult(domain: string): boolean {
-  return ADULT.test(domain) && ADULT.test(domain.replace(INNOCENT, '_'));
+  const name = unicodeSpelling(domain) ?? domain;
+  return ADULT.test(name) && ADULT.test(name.replace(INNOCENT, '_'));
 }

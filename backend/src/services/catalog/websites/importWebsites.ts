@@ -24,8 +24,8 @@ export interface WebsiteTally {
 
 type OnProgress = (list: ListStream) => void;
 
-const BATCH_ROWS = 10_000;
-const BATCHES_BETWEEN_UPKEEP = 60;
+const BATCH_ROWS = 5000;
+const BATCHES_BETWEEN_UPKEEP = 200;
 
 export class WebsiteImport {
   readonly tally: WebsiteTally = { added: 0, merged: 0, refused: new Map() };
@@ -46,13 +46,14 @@ export class WebsiteImport {
   }
 
   private async importFile(path: string): Promise<void> {
-    let writing = Promise.resolve();
+    let writing: Promise<unknown> = Promise.resolve();
     try {
       for await (const batch of this.batchesOf(path)) {
-        // The next batch is read while the database writes this one.
-        await writing;
-        writing = this.write(batch);
+        // One batch waits behind the one being written, so that the database is never idle.
+        const earlier = writing;
+        writing = Promise.all([earlier, this.write(batch)]);
         writing.catch(() => undefined);
+        await earlier;
       }
     } finally {
       await writing;
