@@ -10,7 +10,7 @@ import type { SeedFile } from './services/catalog/seedFile';
 import type { Logger } from './support/logger';
 
 /** `assetsDir` holds the build's output: `catalog.json`, `web/` and `admin/`. */
-export async function openDatabase(storage: Storage, assetsDir: string, log: Logger): Promise<Db> {
+export async function openDatabase(storage: Storage, log: Logger, assetsDir: string): Promise<Db> {
   const db = await connect(storage, log);
   try {
     await migrate(db);

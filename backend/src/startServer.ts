@@ -38,7 +38,7 @@ async function listen(app: App, { host, port }: Settings): Promise<string> {
 }
 
 export async function startServer(setup: Setup): Promise<RunningServer> {
-  const db = await openDatabase(setup.settings, setup.assetsDir, setup.log);
+  const db = await openDatabase(setup.settings, setup.log, setup.assetsDir);
   try {
     const backend = await composeBackend(db, setup);
     await backend.statuses.sweep();

@@ -1,12 +1,16 @@
 /** Every command, in the order that `--help` lists them. */
 
 import type { Command } from 'commander';
+import { addBackup } from './backup';
 import { addImportServices } from './importServices';
 import { addImportWebsites } from './importWebsites';
+import { addRestore } from './restore';
 import { addServe } from './serve';
 
 export const COMMANDS: ((program: Command) => void)[] = [
   addServe,
   addImportWebsites,
   addImportServices,
+  addBackup,
+  addRestore,
 ];

@@ -1,12 +1,13 @@
 /** What the commands share: their settings, their database, and how they fail. */
 
 import type { Setup } from '../backend';
+import type { Storage } from '../db/connect';
 import type { Db } from '../db/tables';
 import { openDatabase } from '../openDatabase';
 import { readSettings } from '../settings';
 import { systemClock } from '../support/clock';
 import { OperatorError } from '../support/errors';
-import { createLogger } from '../support/logger';
+import { createLogger, type Logger } from '../support/logger';
 
 export function setupFromEnvironment(variables = process.env): Setup {
   return {
@@ -20,9 +21,13 @@ export function setupFromEnvironment(variables = process.env): Setup {
   };
 }
 
-export async function withDatabase(work: (db: Db, setup: Setup) => Promise<void>): Promise<void> {
+/** Pass `connect` as `open` for the database as it is, neither migrated nor seeded. */
+export async function withDatabase(
+  work: (db: Db, setup: Setup) => Promise<void>,
+  open: (storage: Storage, log: Logger, assetsDir: string) => Promise<Db> = openDatabase,
+): Promise<void> {
   const setup = setupFromEnvironment();
-  const db = await openDatabase(setup.settings, setup.assetsDir, setup.log);
+  const db = await open(setup.settings, setup.log, setup.assetsDir);
   try {
     await work(db, setup);
   } finally {

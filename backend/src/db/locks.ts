@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import type { Db } from './tables';
 
-const LOCKS = { catalog: 1, reports: 2 } as const;
+const LOCKS = { catalog: 1, reports: 2, schema: 3 } as const;
 
 /** The embedded database needs no lock, since its one connection runs one transaction at a time. */
 export function exclusively<Result>(

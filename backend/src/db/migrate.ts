@@ -1,34 +1,43 @@
 /** Brings a database up to this release, or refuses one that a newer release has written. */
 
-import { Migrator, sql, type Migration } from 'kysely';
+import { sql } from 'kysely';
 import { MIGRATIONS } from '../../migrations';
 import { OperatorError } from '../support/errors';
+import { exclusively } from './locks';
 import type { Db } from './tables';
 
-async function appliedMigrations(db: Db): Promise<string[]> {
-  const { rows: found } =
-    await sql`select 1 where to_regclass('kysely_migration') is not null`.execute(db);
-  if (found.length === 0) return [];
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-  return rows.map(({ name }) => name);
+export function refuseNewerRelease(migrations: string[], what: 'database' | 'backup'): void {
+  const unknown = migrations.find((name) => !Object.hasOwn(MIGRATIONS, name));
+  if (unknown === undefined) return;
+  throw new OperatorError(
+    `This ${what} was written by a newer release (it has migration ${unknown}). ` +
+      'Upgrade outage-checker to open it. Nothing was changed.',
+  );
 }
 
-export async function migrate(db: Db): Promise<void> {
-  const applied = await appliedMigrations(db);
-  const unknown = applied.find((name) => !(name in MIGRATIONS));
-  if (unknown) {
-    throw new OperatorError(
-      `This database was written by a newer release (it has migration ${unknown}). ` +
-        'Upgrade outage-checker to open it. Nothing was changed.',
-    );
-  }
-  if (applied.length === Object.keys(MIGRATIONS).length) return;
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const found = await sql`select 1 where to_regclass('migrations') is not null`.execute(db);
+  if (found.rows.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from migrations order by 1`.execute(db);
+  const names = rows.map(({ name }) => name);
+  refuseNewerRelease(names, 'database');
+  return names;
+}
 
-  const migrations: Record<string, Migration> = {};
+/**
+ * Needs the `schema` lock. Kysely's own migrator cannot join a transaction, as a restore requires:
+ * it builds the backup's schema, loads the rows and then migrates on, all or nothing.
+ */
+export async function applyMigrations(trx: Db, wanted = Object.keys(MIGRATIONS)): Promise<void> {
+  const applied = await appliedMigrations(trx);
+  if (applied.length === 0) await sql`create table migrations (name text primary key)`.execute(trx);
   for (const [name, statements] of Object.entries(MIGRATIONS)) {
-    migrations[name] = { up: async (trx) => void (await sql.raw(statements).execute(trx)) };
+    if (applied.includes(name) || !wanted.includes(name)) continue;
+    await sql.raw(statements).execute(trx);
+    await sql`insert into migrations values (${name})`.execute(trx);
   }
-  const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-  if (error) throw error;
+}
+
+export function migrate(db: Db): Promise<void> {
+  return exclusively(db, 'schema', applyMigrations);
 }

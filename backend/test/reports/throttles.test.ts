@@ -121,3 +121,12 @@ describe('one network', () => {
     expect(await marks()).toEqual([]);
   });
 });
+
+test('a report that waited while its account was deleted is refused', async () => {
+  const { catalog, reports } = server.backend;
+  const report = { deviceHash, countryCode: 'DE', problemType: 'login' } as const;
+  const sender = { userId: randomUUID(), network: null, idempotencyKey: null };
+  const filing = reports.file(await catalog.entry(target), report, sender);
+  await expect(filing).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await currentBar()).toBe(0);
+});

@@ -77,7 +77,7 @@ test('a database from a newer release is refused, untouched', async () => {
         .finally(() => db.destroy())
     ).rows;
   };
-  await query(`insert into kysely_migration values ('999-future', '2030-01-01T00:00:00Z')`);
+  await query(`insert into migrations values ('999-future')`);
   const before = await query(`update installation set seed_version = 'newer' returning *`);
 
   const { code, stderr } = await runCli(['serve'], { ...env, PORT: '0' });

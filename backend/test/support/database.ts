@@ -22,12 +22,12 @@ export interface TestStorage {
 
 /** Seeding takes seconds and copying does not, so the seeded folder is made once. */
 async function seededFolder() {
-  const contents = JSON.stringify(MIGRATIONS) + (await readFile(join(ASSETS, 'catalog.json')));
+  const contents = JSON.stringify(MIGRATIONS) + 'v2' + (await readFile(join(ASSETS, 'catalog.json')));
   const folder = join(ROOT, '.cache/test-databases', hash('sha1', contents));
   if (!existsSync(folder)) {
     await mkdir(join(folder, '..'), { recursive: true });
     const draft = await mkdtemp(`${folder}-`);
-    await (await openDatabase({ dataDir: draft }, ASSETS, pino())).destroy();
+    await (await openDatabase({ dataDir: draft }, pino(), ASSETS)).destroy();
     // Another test process may have got there first.
     await rename(draft, folder).catch(() => rm(draft, { recursive: true }));
   }

@@ -1,6 +1,7 @@
 /** Files all the reports that arrived together, inside one transaction. */
 
 import type { FiledReport, Status } from '@outage/contract';
+import { sql } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
@@ -25,6 +26,16 @@ async function store(trx: Db, accepted: Accepted[], now: number): Promise<void> 
   await refreshSnapshots(trx, distinctPairs(accepted), { now });
 }
 
+/** An account may have been deleted while its report waited, and must leave no trace. */
+async function deletedUsers(trx: Db, submissions: Submission[]): Promise<Set<string | null>> {
+  const ids = submissions.flatMap(({ userId }) => userId ?? []);
+  if (ids.length === 0) return new Set();
+  const { rows } = await sql<{ id: string }>`
+    select unnest(${ids}::uuid[]) as id
+    except select id from users where id = any(${ids}::uuid[])`.execute(trx);
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Needs the `reports` lock. Answers each submission at its own index. */
 export async function fileBatch(
   trx: Db,
@@ -33,9 +44,11 @@ export async function fileBatch(
   now: number,
 ): Promise<(FiledReport | Refusal)[]> {
   const throttle = await Throttle.load(trx, submissions, now);
+  const deleted = await deletedUsers(trx, submissions);
   const createdAt = new Date(now).toISOString();
   const accepted: Accepted[] = [];
   const outcomes = submissions.map((submission) => {
+    if (deleted.has(submission.userId)) return new Refusal('unauthorized', 'This account is gone.');
     const settled = throttle.firstTry(submission) ?? throttle.refusal(submission);
     if (settled) return settled;
     const record = { ...submission, id: timeOrderedId(), createdAt, counted: false };
