@@ -18,8 +18,10 @@ export function stateAt(reading: Reading, now: number): State {
   return stateAtAge(reading.state, ageWhenServed + now - reading.fetchedAt);
 }
 
-export function supersedes(reading: Reading, other: Reading): boolean {
-  const arrivedLater = reading.fetchedAt > other.fetchedAt;
+export function supersedes(reading: Reading, other: Reading, now = Date.now()): boolean {
+  // A reply from the device's future arrived before its clock was set back.
+  const arrival = ({ fetchedAt }: Reading): number => (fetchedAt > now ? -Infinity : fetchedAt);
+  const arrivedLater = arrival(reading) > arrival(other);
   const [later, earlier] = arrivedLater ? [reading, other] : [other, reading];
   // A badge from the server's future means that its clock was set back: believe its last word.
   const clockWasSetBack = Date.parse(earlier.computedAt) > later.servedAt + MINUTE;

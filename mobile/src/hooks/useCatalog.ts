@@ -4,6 +4,7 @@ import type { About, Home, SearchResults, WebsiteEntry } from '@outage/contract'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Read, RequestFailure } from '../domain/reads';
 import { catalogApi } from '../services/catalogApi';
+import { queryClient } from '../services/queryClient';
 import { toastFailure } from './toasts';
 import { useCountry } from './useCountry';
 import { useRead } from './useRead';
@@ -23,6 +24,8 @@ export function useAbout(): Read<About> {
 export function useDomainCheck(): UseMutationResult<WebsiteEntry, RequestFailure, string> {
   return useMutation({
     mutationFn: catalogApi.checkDomain,
+    // Searches and links that found nothing a moment ago now have an answer.
+    onSuccess: () => void queryClient.invalidateQueries(),
     onError: (failure) => toastFailure(failure),
   });
 }

@@ -1,8 +1,9 @@
 /** The four tabs. */
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCountry } from '../hooks/useCountry';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyServicesScreen } from '../screens/saved/MyServicesScreen';
@@ -14,10 +15,13 @@ const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  const country = useCountry();
   return (
     <Navigator
       backBehavior="history"
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+      // A new country starts each tab afresh, so that no search result of the old one lingers.
+      screenLayout={({ children }) => <Fragment key={country}>{children}</Fragment>}
       tabBar={(props) => <TabStrip {...props} />}
     >
       <Screen name="Home" component={HomeScreen} />

@@ -33,11 +33,13 @@ export function fontFamily(face: TypeStyle['face']): string {
   return SWAPS_TYPEFACES ? `face-${face}, ${fallback}` : `face-${face}`;
 }
 
-/** Headings start large, and four tab labels share one row, so these grow less than body text. */
+/** These start large or must fit one line, so they grow less than body text. */
 export const GROWTH_LIMITS: Partial<Record<Variant, number>> = {
   heading: 1.4,
   subheading: 1.4,
   verdict: 1.6,
+  action: 1.6,
+  field: 1.4,
   tab: 1.1,
 };
 

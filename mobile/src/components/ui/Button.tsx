@@ -46,7 +46,7 @@ export function Button(props: Props): ReactElement {
       >
         {busy && <ActivityIndicator aria-hidden size={16} color={colors[text]} />}
         {icon && !busy && <Icon name={icon} size={16} tone={text} />}
-        <Type variant={compact ? 'strong' : 'title'} tone={text} style={styles.label}>
+        <Type variant={compact ? 'strong' : 'action'} tone={text} style={styles.label}>
           {label}
         </Type>
       </View>

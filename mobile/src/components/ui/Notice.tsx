@@ -16,6 +16,7 @@ export interface NoticeProps {
 
 export function Notice({ icon, title, text, action }: NoticeProps): ReactElement {
   const { colors, textScale } = useTheme();
+  const largeText = textScale > 1.4;
   const wash = { backgroundColor: colors.accentWash, borderColor: colors.accentLine };
 
   // Phones need telling. A browser speaks the alert role by itself.
@@ -25,9 +26,9 @@ export function Notice({ icon, title, text, action }: NoticeProps): ReactElement
 
   return (
     <View style={[styles.ground, { backgroundColor: colors.page }]}>
-      <Stack row gap={SPACING.row} style={[styles.strip, wash]}>
-        {textScale < 1.5 && <Icon name={icon} size={18} tone="ink" />}
-        <View role="alert" style={styles.text}>
+      <Stack row={!largeText} gap={largeText ? 0 : SPACING.row} style={[styles.strip, wash]}>
+        {!largeText && <Icon name={icon} size={18} tone="ink" />}
+        <View role="alert" style={[styles.text, !largeText && styles.besideAction]}>
           <Type variant="strong">{title}</Type>
           {text !== undefined && (
             <Type variant="small" tone="softInk">
@@ -35,7 +36,7 @@ export function Notice({ icon, title, text, action }: NoticeProps): ReactElement
             </Type>
           )}
         </View>
-        {action}
+        {action && <View style={largeText && styles.belowText}>{action}</View>}
       </Stack>
     </View>
   );
@@ -50,5 +51,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 8,
   },
-  text: { flex: 1, paddingVertical: 8 },
+  text: { paddingVertical: 8 },
+  besideAction: { flex: 1 },
+  belowText: { alignItems: 'flex-start', paddingBottom: 8 },
 });

@@ -22,7 +22,7 @@ export function SearchField(props: Props): ReactElement {
   const { colors, textScale } = useTheme();
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
-  const variant = large && textScale < 1.3 ? 'subheading' : 'lead';
+  const variant = large && textScale < 1.1 ? 'subheading' : 'field';
   const outline = {
     backgroundColor: colors.panel,
     borderColor: focused ? colors.accent : colors.strongLine,

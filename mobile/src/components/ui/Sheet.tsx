@@ -42,11 +42,11 @@ export function Sheet({ heading, onClose, typing, children }: Props): ReactEleme
   useDialogKeys(dialog, onClose);
 
   return (
-    <Animated.View
-      entering={FadeIn.duration(120)}
-      exiting={FadeOut.duration(160)}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-    >
+    <Animated.View exiting={FadeOut.duration(160)} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        entering={FadeIn.duration(160)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
       <View
         ref={dialog}
         role="dialog"

@@ -8,7 +8,7 @@ import { SPACING, useTheme } from '../../theme';
 import { Notice, type NoticeProps } from './Notice';
 
 /** Clears a footer or the tab bar. */
-const ABOVE_FOOTER = 90;
+const ABOVE_FOOTER = 92;
 
 const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }: ToastConfigParams<NoticeProps>) =>

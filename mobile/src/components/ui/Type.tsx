@@ -32,5 +32,5 @@ export function Type({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

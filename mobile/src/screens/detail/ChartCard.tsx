@@ -54,6 +54,12 @@ export function ChartCard({ chart }: { chart: Chart }): ReactElement {
           </Stack>
         }
       />
+      <Stack spread aria-hidden>
+        <Type variant="small" tone="softInk">
+          {span}
+        </Type>
+        <Type variant="badge">{figures}</Type>
+      </Stack>
       <View style={styles.drawing}>
         <ChartBars chart={chart} width={width} labelSize={labelSize} />
         <ChartScrubber
@@ -64,18 +70,12 @@ export function ChartCard({ chart }: { chart: Chart }): ReactElement {
           valueText={spoken}
         />
       </View>
-      <Stack spread aria-hidden>
-        <Type variant="small" tone="softInk">
-          {span}
-        </Type>
-        <Type variant="badge">{figures}</Type>
-      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { paddingBottom: 8 },
   dash: { width: 4, height: 1.5 },
-  drawing: { marginHorizontal: -BLEED },
+  drawing: { marginHorizontal: -BLEED, marginTop: -8 },
 });

@@ -34,7 +34,7 @@ function Recents(): ReactElement | null {
           </View>
         </Touch>
       ))}
-      <Touch aria-label={t('home.clearRecents')} onPress={clearRecents}>
+      <Touch aria-label={t('home.clearRecents')} onPress={clearRecents} style={styles.clear}>
         <Stack row gap={4}>
           <Icon name="close" size={14} tone="quietInk" />
           <Type variant="micro" tone="quietInk">
@@ -68,7 +68,8 @@ export function SearchCard({ search, busy }: { search: SearchText; busy: boolean
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingBottom: 10 },
-  recents: { flexWrap: 'wrap', columnGap: 6 },
-  recent: { maxWidth: '100%' },
+  recents: { flexWrap: 'wrap' },
+  recent: { maxWidth: '100%', paddingRight: 6 },
+  clear: { paddingLeft: 4 },
   tag: { borderWidth: 1, borderRadius: RADII.tag, paddingHorizontal: 8, paddingVertical: 6 },
 });

@@ -45,6 +45,8 @@ export function CountryPicker({ header, featured, onPick }: Props): ReactElement
   return (
     <ScreenList
       data={found}
+      // The rows are light, and a fling through the alphabet should meet no blank ones.
+      windowSize={41}
       keyExtractor={({ code }) => code}
       renderItem={({ item }) => rowFor(item)}
       ListHeaderComponent={

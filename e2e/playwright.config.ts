@@ -1,0 +1,23 @@
+/** The browser tests: the built web app in Chromium, at a phone's size, on the real backend. */
+
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './support/browser';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  build: { external: ['**/backend/**'] },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  // Generous, for a loaded machine. No test asserts how long something takes.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,72 @@
+/** Gives each test a backend and a guest, and fails it on a console error or a foreign request. */
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter. */
+
+import { MINUTE, WINDOW_MINUTES } from '@outage/contract/rules';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer, TestClock, type TestServer } from './backend';
+import { Guest } from './Guest';
+
+export const API = '**/api/v1/**';
+
+/** The browser itself logs this for every refused or failed request. */
+const FAILED_REQUEST = /^Failed to load resource/;
+
+/** Set back to the start of its bar, so that no test sees the current bar roll over. */
+export function clockAtStartOfBar() {
+  const clock = new TestClock();
+  clock.advance(-(Date.now() % (WINDOW_MINUTES * MINUTE)));
+  return clock;
+}
+
+interface Fixtures {
+  guest: Guest;
+  /** Console errors that the test provokes on purpose. */
+  expectedErrors: RegExp | null;
+  /** For a test that moves the clock or stops the server. */
+  ownServer: (options?: Parameters<typeof startTestServer>[0]) => Promise<TestServer>;
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  // Shared by a worker's tests, which therefore report on different entries or countries.
+  server: [
+    async ({}, use) => {
+      const server = await startTestServer({ clock: clockAtStartOfBar() });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  async ownServer({}, use) {
+    const started: TestServer[] = [];
+    await use(async (options) => {
+      const server = await startTestServer(options);
+      started.push(server);
+      return server;
+    });
+    await Promise.all(started.map((server) => server.stop()));
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  expectedErrors: [null, { option: true }],
+
+  async guest({ page, expectedErrors }, use) {
+    const faults: string[] = [];
+    const note = (text: string) => expectedErrors?.test(text) || faults.push(text);
+    page.on('console', (message) => message.type() === 'error' && note(message.text()));
+    page.on('pageerror', (error) => note(String(error)));
+    page.on('request', (request) => {
+      const { protocol, hostname } = new URL(request.url());
+      if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
+    });
+    await use(new Guest(page));
+    expect(faults).toEqual([]);
+  },
+});
+
+/** For tests in which requests fail or are refused. */
+export const testWithFailures = test.extend({ expectedErrors: FAILED_REQUEST });
+
+export { expect };

@@ -1,0 +1,127 @@
+/** The guest's journey through the whole app, against the real backend. */
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
+import { App } from '../App';
+import { catalogApi } from '../src/services/catalogApi';
+import { send } from '../src/services/http';
+import { queryClient } from '../src/services/queryClient';
+import { randomId } from '../src/services/randomId';
+import { reportsApi } from '../src/services/reportsApi';
+import { restoreStores } from '../src/stores/storedState';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// The two platforms run at once on one backend, so each reports on its own services.
+const [SERVICE, BUSY_SLUG] =
+  Platform.OS === 'ios' ? ['WhatsApp', 'discord'] : ['Netflix', 'reddit'];
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name }))[0]!);
+}
+
+async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function report(problem: string, note = '') {
+  await press('Report a problem');
+  await press(problem, 'radio');
+  await type('Note · Optional', note);
+  await press('Submit');
+}
+
+async function setConnected(isConnected: boolean) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  await act(async () => listener({ isConnected } as never));
+}
+
+function launch(link: string | null = null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
+  render(<App />);
+}
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+  await restoreStores();
+});
+
+afterEach(() => queryClient.clear());
+
+test('1, 5 and 11: a guest picks a country, reports a problem, is throttled, and goes offline', async () => {
+  launch();
+  expect((await screen.findAllByRole('button'))[0]).toHaveAccessibleName('Austria / Österreich');
+  await type('Search countries', 'Deutschland');
+  await press('Germany / Deutschland');
+  expect(await screen.findAllByRole('button', { name: /^Open / })).toHaveLength(5);
+  expect(await AsyncStorage.getItem('preferences')).toContain('"country":"DE"');
+  await press('Skip');
+
+  await press(new RegExp(`^${SERVICE}, .*Normal$`));
+  await screen.findByLabelText('Chart: no reports in the last 24 hours.');
+  await report('Login', 'The code never comes');
+  await screen.findByText('Report sent. Thank you.');
+  await screen.findByLabelText(/^Chart: 1 report in the last 24 hours/);
+  expect(screen.getByText(/^You reported at \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.getByText('The code never comes')).toBeOnTheScreen();
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Report sent. Thank you.',
+  );
+
+  await report('Login');
+  await screen.findByText('You already reported this recently');
+  await press('Cancel');
+  await press('Back');
+
+  await setConnected(false);
+  await screen.findByText(/^Last updated \d\d:\d\d$/);
+  await press(/^Instagram, /);
+  await report('Connection');
+  await screen.findByText(/^Nothing was sent/);
+});
+
+test('6: a link opens a likely outage with no onboarding, and Share gives the link back', async () => {
+  const { url } = catalogApi.detail({ type: 'service', name: BUSY_SLUG }, 'FR');
+  const { id } = (await send<{ id: string }>({ url })).body;
+  const from = { countryCode: 'FR', problemType: 'login' } as const;
+  await Promise.all(
+    Array.from({ length: 25 }, () =>
+      reportsApi.file(id, { ...from, deviceHash: randomId() }, randomId()),
+    ),
+  );
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  launch(`outagechecker://service/${BUSY_SLUG}?country=FR`);
+  await screen.findByText('Likely outage');
+  await screen.findByText(/^25 reports from France in the last 15 minutes/);
+
+  await press('Share');
+  const link = `${process.env.EXPO_PUBLIC_API_URL}/service/${BUSY_SLUG}?country=FR`;
+  await waitFor(() => expect(Object.values(share.mock.lastCall![0])).toContain(link));
+});
+
+test('7: Explore checks an unlisted domain, whose page has no Alerts button', async () => {
+  launch();
+  await press('Austria / Österreich');
+  await screen.findAllByRole('button', { name: /^Open / });
+  await press('Continue to Home');
+  await press('Settings', 'tab');
+  await screen.findByText('Austria');
+  await press('My Services', 'tab');
+  await screen.findByText('Nothing saved');
+
+  await press('Explore', 'tab');
+  await screen.findByRole('button', { name: /^YouTube, / });
+  await press('Websites', 'radio');
+  await type('Search websites', `https://corner-shop-${Platform.OS}.at/basket`);
+  await press('Check this domain anyway');
+  await screen.findByText('No recent reports. That does not prove it is working.');
+  expect(screen.getByRole('heading', { name: `corner-shop-${Platform.OS}.at` })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /alert/i })).toBeNull();
+});

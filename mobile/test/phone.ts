@@ -1,0 +1,34 @@
+/** Stands in for a phone: its native modules, and a JavaScript engine with less of Intl. */
+
+for (const missing of [
+  'DisplayNames',
+  'RelativeTimeFormat',
+  'PluralRules',
+  'Segmenter',
+  'ListFormat',
+  'Locale',
+]) {
+  Reflect.deleteProperty(Intl, missing);
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'AT' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+// The test renderer has no native views, and the sheet warns at each render without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
