@@ -47,7 +47,8 @@ create table saved_items (
   target_type text not null,
   primary key (user_id, target_id)
 );
-create index saved_items_with_alert on saved_items (target_id) where alert_enabled_at is not null;
+create index saved_items_with_alert on saved_items (target_id, user_id)
+  where alert_enabled_at is not null;
 
 create table alert_pauses (
   user_id uuid not null references users on delete cascade,

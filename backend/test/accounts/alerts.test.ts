@@ -1,7 +1,10 @@
 /** Alert dispatch, from reports to the collected alert. */
 
 import { MINUTE, type ProfileChange } from '@outage/contract';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import type { PushSender } from '../../src/integrations/push/sender';
+import { SUBSCRIBER_PAGE } from '../../src/services/alerts/dispatch';
 import { serviceIds, signIn, signUp, withToken, type TestUser } from '../support/accounts';
 import { createStorage, POSTGRES_URL, type TestStorage } from '../support/database';
 import { startTestServer, TestClock, type TestServer } from '../support/server';
@@ -143,6 +146,30 @@ test('an alert that no app collects in 30 minutes is dropped', async () => {
   await server.backend.alerts.dispatch();
   clock.advance(30 * MINUTE);
   expect(await alertsOf(user)).toEqual([]);
+});
+
+test('a run cut short by its sender is finished by the next, sending nothing twice', async (context) => {
+  const send = vi.fn<PushSender['send']>().mockRejectedValueOnce(new Error('down'));
+  const own = await startTestServer({ integrations: { push: { send } } });
+  context.onTestFinished(() => own.stop());
+  const crowd = 2 * SUBSCRIBER_PAGE + 1;
+  await sql`
+    with crowd as (
+      insert into users (id, created_at, email, handle, master_alerts, country_code)
+      select gen_random_uuid(), now(), n, n, true, 'DE' from generate_series(1, ${crowd}::int) n
+      returning id
+    ), devices as (
+      insert into sign_ins (user_id, expires_at, token_hash, push_token)
+      select id, 'infinity', id, id from crowd
+    )
+    insert into saved_items (user_id, target_id, created_at, alert_enabled_at, target_type)
+    select id, ${serviceId}::uuid, now(), now(), 'service' from crowd`.execute(own.db);
+  await own.api.reportMany(serviceId, 20);
+
+  await expect(own.backend.alerts.dispatch()).rejects.toThrow('down');
+  await own.backend.alerts.dispatch();
+  const tokens = send.mock.calls.flat(2).flatMap((push) => push.pushTokens);
+  expect([tokens.length, new Set(tokens).size]).toEqual([crowd, crowd]);
 });
 
 test('a restart and a second server send nothing twice', async ({ onTestFinished }) => {

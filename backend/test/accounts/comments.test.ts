@@ -87,7 +87,7 @@ describe.each([
 ])('a $kind', ({ kind, path, write, isShown }) => {
   const flag = (user: TestUser, id: string) => user.call('POST', `/${path}/${id}/flag`);
 
-  test("takes one flag from each user, and none from its author's", async () => {
+  test('takes one flag from each user, and none from its author', async () => {
     const id = await write();
     expect(tally(await times(3, () => flag(readers[0]!, id)))).toEqual({ 204: 3 });
     await flag(readers[1]!, id);

@@ -2,7 +2,6 @@
 
 import type { Alert, AlertPref } from '@outage/contract';
 import type { PushSender } from '../../integrations/push/sender';
-import { chunksOf } from '../../support/chunks';
 import { Refusal } from '../../support/errors';
 import type { AccountNeeds } from '../accounts/needs';
 import { asUser, type User } from '../accounts/users';
@@ -10,6 +9,7 @@ import type { Catalog } from '../catalog';
 import type { Plans } from '../plans';
 import { nextTime } from '../saved/order';
 import { claimAlerts } from './dispatch';
+import { consumeOutages } from './outages';
 import { readToggles, writeToggles } from './toggles';
 
 export interface Alerts {
@@ -25,8 +25,6 @@ interface Needs extends AccountNeeds {
   plans: Plans;
   push: PushSender;
 }
-
-const PUSH_BATCH = 1000;
 
 export function createAlerts({ db, clock, catalog, plans, push }: Needs): Alerts {
   async function switchOn(userId: string, serviceId: string): Promise<void> {
@@ -67,14 +65,9 @@ export function createAlerts({ db, clock, catalog, plans, push }: Needs): Alerts
       return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
     },
 
-    async dispatch() {
-      const pushes = await db.transaction().execute((trx) => claimAlerts(trx, clock.now()));
-      const failures: unknown[] = [];
-      // These alerts are claimed for good, so one failed batch must not cost the others theirs.
-      for (const batch of chunksOf(pushes, PUSH_BATCH)) {
-        await push.send(batch).catch((error) => failures.push(error));
-      }
-      if (failures.length > 0) throw failures[0];
-    },
+    dispatch: () =>
+      consumeOutages(db, clock.now(), async (outage) => {
+        for await (const pushes of claimAlerts(db, clock, outage)) await push.send(pushes);
+      }),
   };
 }
