@@ -33,6 +33,10 @@
       [tabindex='-1']:focus-visible {
         outline: none;
       }
+      /* Otherwise, focus on a sheet that is still rising scrolls it out of place. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
       /* The splash, until the script has loaded. */
       #root:empty::before {
         content: '%WEB_TITLE%';

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,7 @@ export function Sheet({ heading, onClose, typing, children }: Props): ReactEleme
   const insets = useSafeAreaInsets();
   const dialog = useRef<View>(null);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [room, setRoom] = useState<number>();
   useDialogKeys(dialog, onClose);
 
   return (
@@ -54,13 +55,16 @@ export function Sheet({ heading, onClose, typing, children }: Props): ReactEleme
         aria-label={heading}
         tabIndex={-1}
         onAccessibilityEscape={onClose}
-        style={[styles.room, { marginTop: insets.top + SPACING.row }]}
+        style={[styles.room, { marginTop: insets.top }]}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          // After a resize, the library will not move a sheet that has to fill all of its room.
+          maxDynamicContentSize={room && room - SPACING.row}
           enablePanDownToClose
           enableContentPanningGesture={false}
           keyboardBehavior="interactive"

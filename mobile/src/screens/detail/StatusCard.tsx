@@ -52,8 +52,10 @@ export function StatusCard({ entry, country, badge, status, failed }: Props): Re
 
   return (
     <Card style={troubled && { borderColor: outlineOf(colors[STATE_LOOKS[state].tone]) }}>
-      <Stack spread aria-live="polite">
-        {state ? <StateBadge large state={state} /> : <Placeholder width={130} height={38} />}
+      <Stack spread>
+        <View aria-live="polite" style={styles.badge}>
+          {state ? <StateBadge large state={state} /> : <Placeholder width={130} height={38} />}
+        </View>
         {badge && state !== 'unknown' && (
           <Type variant="micro" tone="quietInk">
             {formatMoment(badge.reading.computedAt)}
@@ -96,6 +98,7 @@ export function StatusCard({ entry, country, badge, status, failed }: Props): Re
 }
 
 const styles = StyleSheet.create({
+  badge: { maxWidth: '100%' },
   remark: { alignItems: 'flex-start' },
   // The link's touch area reaches over it.
   disclaimer: { pointerEvents: 'none' },
