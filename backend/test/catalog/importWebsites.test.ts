@@ -11,7 +11,7 @@ import { findWebsites, scratchFile, withServer } from './support';
 
 const ZIP = join(import.meta.dirname, 'files/top.zip');
 const FORMS = {
-  'tranco.csv': '1,zq-tranco.com\n2,zq-shared.com\n',
+  'tranco.csv': 'n/a,zq-odd.com\n1,zq-tranco.com\n2E+00,zq-shared.com\n',
   'umbrella.csv': '3,api.zq-umbrella.com\r\n4,www.zq-umbrella.com\r\n9,cdn.zq-shared.com\r\n',
   'majestic.csv':
     'GlobalRank,TldRank,Domain,TLD,RefSubNets,RefIPs,IDN_Domain,IDN_TLD,PrevGlobalRank,' +
@@ -44,11 +44,11 @@ it('reads every form, keeps the best rank, and is safe to run again', async () =
 
   const first = await runCli(['import-websites', ...files, ZIP], storage.env);
   expect(first.code).toBe(0);
-  expect(first.stdout).toContain('11 added, 4 merged, 3 refused');
+  expect(first.stdout).toContain('11 added, 4 merged, 4 refused');
   expect(first.stdout).toMatch(/1 × not a valid domain name, first at line 3 of .*majestic.csv/);
-  expect(first.stdout).toMatch(/1 × a rank that .* line 6 of .*sheet.csv: "first"/);
+  expect(first.stdout).toMatch(/2 × a rank that .* line 1 of .*tranco.csv: "n\/a"/);
   const again = await runCli(['import-websites', ...files, ZIP], storage.env);
-  expect(again.stdout).toContain('0 added, 15 merged, 3 refused');
+  expect(again.stdout).toContain('0 added, 15 merged, 4 refused');
 
   await withServer(storage, async (server) => {
     expect(await importedRanks(server)).toEqual({

@@ -11,7 +11,8 @@ const SWITCH_RULE = 'must be yes or no';
 
 const serviceName = writtenText(NAME_LIMIT)
   .overwrite((text) => text.replace(/\s+/g, ' '))
-  .min(1, 'must not be empty');
+  .min(1, 'must not be empty')
+  .refine((text) => !/\p{Cc}/u.test(text), 'must not contain control characters');
 
 function distinct<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
   return z

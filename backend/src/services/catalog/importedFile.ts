@@ -11,6 +11,15 @@ export function headingOf(cell: string): string {
   return cell.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+const GROUPED = /^([1-9]\d{0,2}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
+
+/** However a spreadsheet writes it: 1000, 1000.0, "1,000", "1.000" or 1E+03. */
+export function wholeNumber(cell: string): number | undefined {
+  const text = cell.normalize('NFKC').trim();
+  const value = Number(GROUPED.exec(text)?.[1]?.replace(/\D/g, '') ?? text.replace(',', '.'));
+  return text !== '' && Number.isInteger(value) ? value : undefined;
+}
+
 export function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === '');
 }

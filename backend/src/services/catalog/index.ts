@@ -5,7 +5,7 @@ import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
 import { ServiceIndex } from './services/ServiceIndex';
 import { createWebsites, type Websites } from './websites';
-import { Head } from './websites/Head';
+import { Head, readHead } from './websites/Head';
 
 export interface Catalog {
   /** Replaced as a whole on each change, so read it anew each time. */
@@ -20,15 +20,18 @@ export interface Catalog {
 export async function openCatalog(db: Db): Promise<Catalog> {
   const revisions = db.selectFrom('installation').select(['servicesRevision', 'websitesRevision']);
   let loaded = await revisions.executeTakeFirstOrThrow();
-  let services = await ServiceIndex.load(db);
+  // The database reads the head while this thread indexes the services.
+  const first = await Promise.all([ServiceIndex.load(db), readHead(db)]);
+  let [services] = first;
   const placeOf = (domain: string): number | undefined => services.placeOfOwner(domain);
-  let head = await Head.load(db, placeOf);
+  let head = new Head(first[1], placeOf);
   const websites = createWebsites(db, () => ({ db, head, placeOf }));
 
   async function reload(): Promise<void> {
     const latest = await revisions.executeTakeFirstOrThrow();
     if (latest.servicesRevision !== loaded.servicesRevision) services = await ServiceIndex.load(db);
-    if (latest.websitesRevision !== loaded.websitesRevision) head = await Head.load(db, placeOf);
+    if (latest.websitesRevision !== loaded.websitesRevision)
+      head = new Head(await readHead(db), placeOf);
     loaded = latest;
   }
   let reloading = Promise.resolve();

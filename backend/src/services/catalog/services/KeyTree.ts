@@ -5,6 +5,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 /** Called for each service found, perhaps more than once. */
 export type OnMatch = (place: number, cost: number) => void;
 
+const LARGE_BRANCH = 200;
 const PREFIX_COST = 3;
 const TYPO_COSTS = [0, 6.5, 9];
 const FIRST_LETTER_COST = 8;
@@ -24,7 +25,10 @@ function* withNeighboursSwapped(key: string): Generator<string> {
 export class KeyTree {
   /** Each value lists pairs of numbers: a service's place and the key's cost for it. */
   private readonly tree = new SearchableMap<number[]>();
+  /** By prefix, since walking them is slow and a tree has only a few. */
+  private readonly largeBranches = new Map<string, number[][]>();
 
+  /** Every key is added before the first look-up. */
   add(place: number, keys: Map<string, number>): void {
     for (const [key, cost] of keys)
       this.tree.update(key, (pairs = []) => append(pairs, place, cost));
@@ -36,7 +40,12 @@ export class KeyTree {
 
   startingWith(key: string, onMatch: OnMatch): void {
     this.whole(key, onMatch);
-    for (const pairs of this.tree.atPrefix(key).values()) report(pairs, PREFIX_COST, onMatch);
+    let branch = this.largeBranches.get(key);
+    if (!branch) {
+      branch = [...this.tree.atPrefix(key).values()];
+      if (branch.length >= LARGE_BRANCH) this.largeBranches.set(key, branch);
+    }
+    for (const pairs of branch) report(pairs, PREFIX_COST, onMatch);
   }
 
   resembling(key: string, onMatch: OnMatch, most = 2): void {
@@ -45,9 +54,8 @@ export class KeyTree {
     // People seldom get the first letter wrong, and keeping it leaves a small part of the tree.
     const sameStart = this.tree.atPrefix(key.charAt(0)).fuzzyGet(key.slice(1), allowed);
     for (const [pairs, typos] of sameStart.values()) report(pairs, TYPO_COSTS[typos] ?? 0, onMatch);
-    for (const [pairs] of this.tree.fuzzyGet(key, 1).values()) {
+    for (const [pairs] of this.tree.fuzzyGet(key, 1).values())
       report(pairs, FIRST_LETTER_COST, onMatch);
-    }
     // The library counts a swap as two typos, though it is one slip of the fingers.
     for (const swapped of withNeighboursSwapped(key)) this.whole(swapped, onMatch, TYPO_COSTS[1]);
   }

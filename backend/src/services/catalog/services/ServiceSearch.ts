@@ -1,6 +1,7 @@
 /** Ranks services for a query by a sum of costs: how loosely each matches, and how obscure it is. */
 
 import type { Category } from '@outage/contract';
+import { Costs } from './Costs';
 import { KeyTree, type OnMatch } from './KeyTree';
 import { readingsOf, type Reading } from './readings';
 import { byEar, searchKeys, type Names } from './searchKeys';
@@ -18,43 +19,13 @@ const CONVINCING = 6.5;
 const GUESS_MARGIN = 4;
 /** The typo's own cost comes on top of `costWithTypo`. */
 const BY_EAR = { shortest: 4, cost: 6.5, costWithTypo: 3 };
-const PLACES = 2 ** 24;
-
-/** The lowest cost so far of each service, by place. */
-class Costs {
-  readonly places: number[] = [];
-  private readonly costs: Float32Array;
-  best = Infinity;
-
-  constructor(size: number) {
-    this.costs = new Float32Array(size).fill(Infinity);
-  }
-
-  of(place: number): number {
-    return this.costs[place] ?? Infinity;
-  }
-
-  offer(place: number, cost: number): void {
-    const known = this.of(place);
-    if (cost >= known) return;
-    if (known === Infinity) this.places.push(place);
-    this.costs[place] = cost;
-    this.best = Math.min(this.best, cost);
-  }
-
-  /** Cost and place are packed into one number, since typed arrays sort many times faster. */
-  cheapestFirst(): number[] {
-    const pack = (place: number): number => Math.round((this.of(place) + 1) * 100) * PLACES + place;
-    const packed = new Float64Array(this.places.map(pack)).sort();
-    return this.places.map((_, index) => (packed[index] as number) % PLACES);
-  }
-}
 
 export class ServiceSearch {
   private readonly services: ListedService[] = [];
   private readonly names = new KeyTree();
   private readonly words = new KeyTree();
   private readonly sounds = new KeyTree();
+  private readonly obscurities = new Map<string | undefined, Float32Array>();
 
   /** In the order of their places. */
   add(service: ListedService, names: Names): void {
@@ -68,17 +39,17 @@ export class ServiceSearch {
   /** Best first. */
   find(query: string, scope: Scope): ListedService[] {
     const { main, parts } = readingsOf(query);
-    const found = new Costs(this.services.length);
+    const found = new Costs();
+    const obscurities = this.obscuritiesIn(scope.country);
     const collect = (reading: Reading, ceiling = Infinity): OnMatch => {
+      const category = scope.category ?? reading.category;
       return (place, matchCost) => {
-        const service = this.at(place);
-        const { category } = service.entry;
-        if ((scope.category ?? category) !== category) return;
-        if ((reading.category ?? category) !== category) return;
-        const cost = reading.cost + matchCost + obscurity(service, scope.country);
+        if (category && this.at(place).entry.category !== category) return;
+        const cost = reading.cost + matchCost + (obscurities[place] as number);
         if (cost <= ceiling) found.offer(place, cost);
       };
     };
+
     const guess = (reading: Reading, extra = 0): OnMatch =>
       collect({ ...reading, cost: reading.cost + extra }, found.best + GUESS_MARGIN);
 
@@ -90,16 +61,28 @@ export class ServiceSearch {
     for (const reading of main) {
       if (found.best <= CONVINCING + reading.cost) continue;
       const key = reading.words.join('');
-      this.names.resembling(key, guess(reading));
       const sound = byEar(key);
+      this.names.resembling(key, guess(reading));
       if (sound.length >= BY_EAR.shortest)
         this.sounds.startingWith(sound, guess(reading, BY_EAR.cost));
       this.sounds.resembling(sound, guess(reading, BY_EAR.costWithTypo), 1);
+    }
+    for (const reading of main) {
       if (found.best > CONVINCING + ANY_ORDER_COST + reading.cost) {
         this.matchWords(reading.words, guess(reading), true);
       }
     }
+
     return found.cheapestFirst().map((place) => this.at(place));
+  }
+
+  /** By place. */
+  private obscuritiesIn(country?: string): Float32Array {
+    const known =
+      this.obscurities.get(country) ??
+      new Float32Array(this.services.map((service) => obscurity(service, country)));
+    this.obscurities.set(country, known);
+    return known;
   }
 
   private at(place: number): ListedService {
@@ -112,14 +95,14 @@ export class ServiceSearch {
     // Long words match least, so they end a hopeless search soonest.
     for (const word of [...new Set(words)].sort((a, b) => b.length - a.length)) {
       const before = sums;
-      const next = new Costs(this.services.length);
+      const next = new Costs();
       const add: OnMatch = (place, cost) => next.offer(place, cost + (before?.of(place) ?? 0));
       if (word.length > 1) this.words.startingWith(word, add);
       else this.words.whole(word, add);
-      if (withTypos) this.words.resembling(word, add, word.length < 8 ? 1 : 2);
-      if (next.places.length === 0) return;
+      if (withTypos && next.size === 0) this.words.resembling(word, add, word.length < 8 ? 1 : 2);
+      if (next.size === 0) return;
       sums = next;
     }
-    sums?.places.forEach((place) => onMatch(place, sums.of(place) + ANY_ORDER_COST));
+    sums?.forEach((cost, place) => onMatch(place, cost + ANY_ORDER_COST));
   }
 }

@@ -64,7 +64,7 @@ class KnownServices {
 function planRow({ cells, fault }: SheetRow, known: KnownServices): PlannedService {
   if (fault) throw new RowFault(fault);
   const before = known.meantBy(cells);
-  const given: Record<string, unknown> = { slug: slugOf(cells.name ?? ''), ...before };
+  const given: Record<string, unknown> = { slug: slugOf(cells.name ?? '') || undefined, ...before };
   for (const field of FIELDS) if (cells[field]) given[field] = COLUMNS[field].read(cells[field]);
 
   const { data: fields, error } = validService.safeParse(given, { reportInput: true });

@@ -1,6 +1,7 @@
 /** The one way in which a curator's services reach the database. */
 
 import { serviceFields, type ServiceFields } from '@outage/contract';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { exclusively } from '../../../db/locks';
 import type { Db } from '../../../db/tables';
@@ -60,12 +61,18 @@ export async function saveServices(db: Db, services: ServiceFields[]): Promise<v
         )
         .execute();
     }
-    await addWebsites(trx, [...new Set(domains)].map(officialWebsite));
+    const { rows: missing } = await sql<{ domain: string }>`
+      select unnest(${domains}::text[]) collate "C" as domain
+      except select domain from websites where official and domain = any(${domains})`.execute(trx);
+    await addWebsites(
+      trx,
+      missing.map(({ domain }) => officialWebsite(domain)),
+    );
     await trx
       .updateTable('installation')
       .set((eb) => ({
         servicesRevision: eb('servicesRevision', '+', 1),
-        websitesRevision: eb('websitesRevision', '+', Number(domains.length > 0)),
+        websitesRevision: eb('websitesRevision', '+', Number(missing.length > 0)),
       }))
       .execute();
   });

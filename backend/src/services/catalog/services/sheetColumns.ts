@@ -2,7 +2,7 @@
 
 import type { ServiceFields } from '@outage/contract';
 import { z } from 'zod';
-import { headingOf } from '../importedFile';
+import { headingOf, wholeNumber } from '../importedFile';
 
 export type Field = keyof ServiceFields;
 
@@ -30,7 +30,7 @@ export const COLUMNS: Record<Field, Column> = {
   aliases: { heading: /^alias(?:es)?$/, read: splitAt(/[|;,\r\n]/) },
   tier: {
     heading: /^tier$/,
-    read: (cell) => (/^\d+(?:[.,]0+)?$/.test(cell) ? parseInt(cell) : cell),
+    read: (cell) => wholeNumber(cell) ?? cell,
   },
   alertsEligible: { heading: /^alerts(?:eligible)?$/, read: yesOrNo },
   statusPageUrl: { heading: /^statuspage(?:url)?$/, read: (cell) => cell },

@@ -12,6 +12,20 @@ interface Row extends RankedDomain {
   spelling: string | null;
 }
 
+export function readHead(db: Db): Promise<Row[]> {
+  const head = db
+    .selectFrom('websites')
+    .select(['domain', 'rank', 'spelling'])
+    .where(sql<boolean>`suggested and (official or rank <= ${sql.lit(HEAD_RANK)})`)
+    .orderBy('domain');
+  return readInPages<Row>((size, last) =>
+    head
+      .where('domain', '>', last?.domain ?? '')
+      .limit(size)
+      .execute(),
+  );
+}
+
 export class Head {
   /** A line for each domain, best first: its spelling and, if that differs, a tab and the domain. */
   private readonly bytes: Buffer;
@@ -19,7 +33,8 @@ export class Head {
   private readonly ranks: Int32Array;
   private readonly starts: Int32Array;
 
-  private constructor(rows: Row[]) {
+  constructor(unordered: Row[], placeOf: OwnerPlace) {
+    const rows = bestFirst(unordered, placeOf);
     const lines = rows.map(({ domain, spelling }) =>
       spelling ? `${spelling}\t${domain}` : domain,
     );
@@ -27,21 +42,6 @@ export class Head {
     this.ranks = Int32Array.from(rows, ({ rank }) => rank ?? 0);
     let start = -1;
     this.starts = this.ranks.map(() => (start = this.bytes.indexOf(0x0a, start + 1)));
-  }
-
-  static async load(db: Db, placeOf: OwnerPlace): Promise<Head> {
-    const head = db
-      .selectFrom('websites')
-      .select(['domain', 'rank', 'spelling'])
-      .where(sql<boolean>`suggested and (official or rank <= ${sql.lit(HEAD_RANK)})`)
-      .orderBy('domain');
-    const rows = await readInPages<Row>((size, last) =>
-      head
-        .where('domain', '>', last?.domain ?? '')
-        .limit(size)
-        .execute(),
-    );
-    return new Head(bestFirst(rows, placeOf));
   }
 
   startingWith(fragment: string, limit: number): RankedDomain[] {

@@ -3,7 +3,14 @@
 import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
 import { OperatorError } from '../../../support/errors';
-import { decodeUtf8, DELIMITERS, headingOf, isBlank, LINE_ENDS } from '../importedFile';
+import {
+  decodeUtf8,
+  DELIMITERS,
+  headingOf,
+  isBlank,
+  LINE_ENDS,
+  wholeNumber,
+} from '../importedFile';
 import { parseDomain } from '../domain';
 import type { ListStream } from './listFile';
 import { LAST, type RankedDomain } from './order';
@@ -24,8 +31,6 @@ const DOMAIN_HEADING = /^(?:domains?|domainname|origin|host|hostname|website|sit
 const RANK_HEADING = /^(?:rank|globalrank|ranking|position)$/;
 /** Room for a title and notes above the first row. */
 const PREAMBLE_LIMIT = 50;
-/** A whole number, as a spreadsheet may write it: 1000, 1000.0, "1,000" or "1.000". */
-const RANK = /^(\d+|[1-9]\d{0,2}(?:[,.'’\s]\d{3})+)(?:[.,]00?)?$/;
 
 function layoutOfHeader(cells: string[]): Layout | undefined {
   const headings = cells.map(headingOf);
@@ -36,9 +41,10 @@ function layoutOfHeader(cells: string[]): Layout | undefined {
 
 function layoutOfRow(cells: string[]): Layout | undefined {
   const domain = cells.findIndex((cell) => parseDomain(cell).ok);
-  return domain < 0
-    ? undefined
-    : { domain, rank: cells.findIndex((cell) => RANK.test(cell.trim())) };
+  if (domain < 0) return undefined;
+  const rank = cells.findIndex((cell) => wholeNumber(cell) !== undefined);
+  // One broken rank in the first row must not cost the whole list its ranks.
+  return { domain, rank: rank < 0 ? domain - 1 : rank };
 }
 
 function readRow(cells: string[], layout: Layout, line: number): RankedDomain | RefusedRow {
@@ -48,7 +54,7 @@ function readRow(cells: string[], layout: Layout, line: number): RankedDomain | 
 
   const written = cells[layout.rank]?.trim();
   if (!written) return { domain: parsed.domain, rank: null };
-  const rank = Number(RANK.exec(written)?.[1]?.replace(/\D/g, ''));
+  const rank = wholeNumber(written) ?? 0;
   if (rank >= 1 && rank < LAST) return { domain: parsed.domain, rank };
   return { cause: 'a rank that is not a whole number from 1 up', line, value: written };
 }

@@ -1,7 +1,7 @@
 /** Suggestions for a part of a domain: prefix matches in the whole catalog, then any in the head. */
 
 import { WEBSITE_RESULT_LIMIT as LIMIT } from '@outage/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../db/tables';
 import { HEAD_RANK, type Head } from './Head';
 import { bestFirst, LAST, type OwnerPlace, type RankedDomain } from './order';
@@ -15,7 +15,7 @@ export interface SuggestionSources {
 /** A range and not LIKE, so that no character is a wildcard. Both halves read only an index. */
 async function storedStartingWith(db: Db, fragment: string): Promise<RankedDomain[]> {
   const end = `${fragment}\u{10ffff}`;
-  const { rows } = await sql<RankedDomain>`
+  const best = (ranks: string): RawBuilder<RankedDomain> => sql`
     select domain, rank from (
       select domain, rank from websites
       where suggested and domain >= ${fragment} and domain < ${end}
@@ -23,8 +23,12 @@ async function storedStartingWith(db: Db, fragment: string): Promise<RankedDomai
       select domain, rank from websites
       where suggested and spelling >= ${fragment} and spelling < ${end}
     ) matches
+    where rank is ${sql.raw(ranks)}
     order by rank, domain not like '%.com', octet_length(domain), domain
-    limit ${sql.lit(LIMIT)}`.execute(db);
+    limit ${sql.lit(LIMIT)}`;
+  // Most rows have no rank. They are sorted only if the others leave room.
+  const { rows } = await sql<RankedDomain>`
+    (${best('not null')}) union all (${best('null')}) limit ${sql.lit(LIMIT)}`.execute(db);
   return rows;
 }
 
