@@ -93,6 +93,8 @@ testWithFailures(
     );
 
     await guest.row('Netflix').click();
+    await expect(guest.heading('Netflix')).toBeVisible();
+    await expect(guest.alert('Last updated')).toBeVisible();
     await guest.report('Connection');
     await expect(guest.alert('Nothing was sent')).toContainText("You're offline");
   },

@@ -188,15 +188,15 @@ test('one request draws each of Home, Explore and the top of Detail, within the 
   const requests = guest.recordRequests();
   await guest.openHome();
   await guest.goToTab('Explore');
-  await guest.row('YouTube').click();
+  await guest.row('Netflix').click();
   await expect(guest.chart).toBeVisible();
   expect(requests.filter((request) => !request.includes('withNote'))).toEqual([
     'GET /home?country=DE',
     'GET /services?country=DE',
-    'GET /services/youtube?country=DE',
+    'GET /services/netflix?country=DE',
   ]);
 
-  const detail = await server.api.get('/services/youtube?country=DE');
+  const detail = await server.api.get('/services/netflix?country=DE');
   expect(gzipSync(detail.text).length).toBeLessThan(3000);
   const script = await page.request.get((await page.locator('script[src]').getAttribute('src'))!);
   expect(script.headers()['cache-control']).toContain('immutable');

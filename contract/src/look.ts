@@ -87,7 +87,7 @@ export const TYPE_SCALE = {
   subheading: { face: 700, size: 22, line: 28, tracking: -0.44 },
   verdict: { face: 700, size: 18, line: 24, tracking: -0.2 },
   title: { face: 600, size: 16, line: 22, tracking: 0 },
-  action: { face: 600, size: 16, line: 22, tracking: 0 },
+  action: { face: 700, size: 16, line: 22, tracking: 0 },
   field: { face: 500, size: 16, line: 22, tracking: 0 },
   lead: { face: 500, size: 16, line: 22, tracking: 0 },
   body: { face: 500, size: 14, line: 20, tracking: 0 },

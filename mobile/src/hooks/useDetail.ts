@@ -33,5 +33,7 @@ export function useDetail(address: Address, country: string): EntryDetail {
   }, [detail]);
 
   const owner = (detail?.type === 'website' && detail.service) || undefined;
-  return { read, entry, badge, status, owner };
+  // Without a reply, the row's badge is the data on screen, and the banner gives its time.
+  const shown = reply ?? (badge && { ...badge.reading, body: entry });
+  return { read: { ...read, reply: shown }, entry, badge, status, owner };
 }

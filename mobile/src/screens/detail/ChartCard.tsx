@@ -15,7 +15,13 @@ import { ChartScrubber } from './ChartScrubber';
 /** The chart library pads its drawing, so it may reach this far into the card's padding. */
 const BLEED = 10;
 
-export function ChartCard({ chart }: { chart: Chart }): ReactElement {
+interface Props {
+  chart: Chart;
+  /** Still being refreshed, so its last bar runs up to now. */
+  live: boolean;
+}
+
+export function ChartCard({ chart, live }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
   const [picked, setPicked] = useState<number>();
@@ -27,7 +33,7 @@ export function ChartCard({ chart }: { chart: Chart }): ReactElement {
   const bar = picked ?? CURRENT_BAR;
   const from = formatTime(barStart(chart, bar));
   const span =
-    bar === CURRENT_BAR
+    live && bar === CURRENT_BAR
       ? t('chart.spanToNow', { from })
       : t('chart.span', { from, to: formatTime(barStart(chart, bar + 1)) });
   const figures = t('chart.figures', {

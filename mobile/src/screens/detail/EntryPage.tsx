@@ -58,7 +58,7 @@ export function EntryPage({ entry, country, read, badge, status, owner }: Props)
         />
         <StatusCard entry={entry} country={country} badge={badge} status={status} failed={failed} />
         <Elsewhere owner={owner} country={country} />
-        {status && <ChartCard chart={status.chart} />}
+        {status && <ChartCard chart={status.chart} live={!failed} />}
         {!status && !failed && (
           <Loading>
             <Placeholder height={230} />
