@@ -3,6 +3,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 export const ROOT = join(import.meta.dirname, '..');
 
@@ -46,7 +47,7 @@ process.on('uncaughtException', (error) => {
 /** @param {string} path An installed package's script. */
 export const installed = (path) => join(ROOT, 'node_modules', path);
 
-export const TSX = ['--import', 'tsx'];
+export const TSX = ['--import', pathToFileURL(installed('tsx/dist/loader.mjs')).href];
 export const EXPO = installed('expo/bin/cli');
 export const CLI = join(ROOT, 'dist/cli.mjs');
 

@@ -49,10 +49,12 @@ test("a device's throttle and a network's weight hold across them", async () => 
 
   await times(24, (n) => api(n).report(target, {}, { from: '203.0.113.9' }));
   for (const server of servers) {
-    expect(await server.api.status(target)).toMatchObject({
-      reportCount: 5,
-      problems: { login: 25 },
-    });
+    await expect
+      .poll(() => server.api.status(target), PATIENCE)
+      .toMatchObject({
+        reportCount: 5,
+        problems: { login: 25 },
+      });
   }
 });
 

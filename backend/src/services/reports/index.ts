@@ -8,7 +8,7 @@ import type { Clock } from '../../support/clock';
 import { Refusal } from '../../support/errors';
 import type { KeyedHash } from '../../support/keyedHash';
 import { maskPublicText } from '../../support/maskPublicText';
-import type { StatusReader } from '../status/statusReader';
+import type { StatusSources } from '../status/statusReader';
 import { fileBatch, type Submission } from './fileBatch';
 import { pruneCounts } from './prune';
 import { recentReports, type RecentQuery } from './recent';
@@ -33,13 +33,14 @@ interface Needs {
   db: Db;
   clock: Clock;
   hash: KeyedHash;
-  readStatuses: StatusReader;
+  statusSources: StatusSources;
 }
 
-export function createReports({ db, clock, hash, readStatuses }: Needs): Reports {
+export function createReports({ db, clock, hash, statusSources }: Needs): Reports {
+  const { read, justFiled } = statusSources;
   const submit = batched({
     run: (submissions: Submission[]) =>
-      exclusively(db, 'reports', (trx) => fileBatch(trx, submissions, readStatuses, clock.now())),
+      exclusively(db, 'reports', (trx) => fileBatch(trx, submissions, read, clock.now())),
     batchLimit: 250,
     queueLimit: 4000,
   });
@@ -58,10 +59,11 @@ export function createReports({ db, clock, hash, readStatuses }: Needs): Reports
         idempotencyKey,
       });
       if (outcome instanceof Refusal) throw outcome;
+      justFiled.keep({ targetId: target.id, countryCode: report.countryCode }, outcome.status);
       return outcome;
     },
     recent: (query) => recentReports(db, query, clock.now()),
-    void: (range) => voidReports(db, clock, range),
+    void: (range) => voidReports(db, clock, range).finally(() => justFiled.clear()),
     prune: () => pruneCounts(db, clock.now()),
   };
 }

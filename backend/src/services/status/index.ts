@@ -6,7 +6,7 @@ import { batched } from '../../support/batcher';
 import type { Clock } from '../../support/clock';
 import { badgeOf, readSnapshots } from './badges';
 import type { Pair } from './pairs';
-import type { StatusReader } from './statusReader';
+import type { StatusSources } from './statusReader';
 import { sweep } from './sweep';
 import { readTrending, type Trend } from './trending';
 
@@ -21,13 +21,17 @@ export interface Statuses {
   sweep(): Promise<void>;
 }
 
-export function createStatuses(db: Db, clock: Clock, readStatuses: StatusReader): Statuses {
+export function createStatuses(db: Db, clock: Clock, sources: StatusSources): Statuses {
+  const read = batched({
+    // On one connection, so that its queries wait for their turn only once.
+    run: (pairs: Pair[]) =>
+      db.connection().execute((held) => sources.read(held, pairs, clock.now())),
+    batchLimit: 50,
+    queueLimit: 2000,
+  });
+
   return {
-    of: batched({
-      run: (pairs: Pair[]) => readStatuses(db, pairs, clock.now()),
-      batchLimit: 50,
-      queueLimit: 2000,
-    }),
+    of: async (pair) => sources.justFiled.statusOf(pair) ?? read(pair),
 
     async withBadges(items, countryCode) {
       const now = clock.now();

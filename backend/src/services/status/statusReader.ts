@@ -3,14 +3,22 @@
 import { stateFor, type Status } from '@outage/contract';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/tables';
+import type { Clock } from '../../support/clock';
 import { badgeOf, readSnapshots, type Snapshots } from './badges';
 import { quarterOf, readBars } from './bars';
 import { HISTORY_BARS, OPEN_BARS, activityOf, historyOf, type History } from './chart';
+import { JustFiled } from './JustFiled';
 import { distinctPairs, keyOf, type Pair } from './pairs';
 import { readBaselines } from './snapshots';
 
 /** Answers each pair at its own index. Equal pairs share one object. */
 export type StatusReader = (db: Db, pairs: Pair[], now: number) => Promise<Status[]>;
+
+/** What reading statuses and filing reports share. */
+export interface StatusSources {
+  read: StatusReader;
+  justFiled: JustFiled;
+}
 
 const HISTORIES_KEPT = 5000;
 
@@ -24,7 +32,7 @@ function outagesByTarget(snapshots: Snapshots, now: number): Map<string, string[
   return outages;
 }
 
-export function createStatusReader(): StatusReader {
+function createReader(): StatusReader {
   const histories = new LRUCache<string, History>({ max: HISTORIES_KEPT });
 
   return async (db, asked, now) => {
@@ -66,4 +74,8 @@ export function createStatusReader(): StatusReader {
     });
     return asked.map((pair) => statuses.get(keyOf(pair)) as Status);
   };
+}
+
+export function createStatusSources(clock: Clock): StatusSources {
+  return { read: createReader(), justFiled: new JustFiled(clock) };
 }
