@@ -5,10 +5,12 @@ import { chooseIntegrations, type Integrations } from './integrations';
 import { composeAccountServices, type AccountServices } from './services/accounts/compose';
 import { openCatalog, type Catalog } from './services/catalog';
 import { Browse } from './services/catalog/browse';
+import { createCuration, type Curation } from './services/curation';
+import { settlePicks } from './services/curation/pickRule';
 import { createInstallation, type Installation } from './services/installation';
 import { createReports, type Reports } from './services/reports';
 import { createStatuses, type Statuses } from './services/status';
-import { createStatusReader } from './services/status/statusReader';
+import { createStatusSources } from './services/status/statusReader';
 import { createUpkeep, type Upkeep } from './services/upkeep';
 import type { Settings } from './settings';
 import type { Clock } from './support/clock';
@@ -34,6 +36,7 @@ export interface Backend extends Setup, AccountServices {
   browse: Browse;
   statuses: Statuses;
   reports: Reports;
+  curation: Curation;
   installation: Installation;
   upkeep: Upkeep;
 }
@@ -42,9 +45,12 @@ export async function composeBackend(db: Db, setup: Setup): Promise<Backend> {
   const { settings, clock, log, local } = setup;
   const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
   const hash = keyedHash(secret);
+  // A newer seed or an import may have changed a picked service.
+  await settlePicks(db);
   const catalog = await openCatalog(db);
-  const readStatuses = createStatusReader();
-  const statuses = createStatuses(db, clock, readStatuses);
+  const statusSources = createStatusSources(clock);
+  const statuses = createStatuses(db, clock, statusSources);
+  const reports = createReports({ db, clock, hash, statusSources });
   const integrations = { ...chooseIntegrations(db, setup), ...setup.integrations };
   return {
     ...setup,
@@ -52,7 +58,8 @@ export async function composeBackend(db: Db, setup: Setup): Promise<Backend> {
     catalog,
     browse: new Browse(catalog, statuses),
     statuses,
-    reports: createReports({ db, clock, hash, readStatuses }),
+    reports,
+    curation: createCuration({ db, clock, catalog, reports }),
     installation: createInstallation({ db, clock, catalog, contactEmail: settings.contactEmail }),
     upkeep: createUpkeep(db, clock),
   };

@@ -1,6 +1,7 @@
 /** Every command, in the order that `--help` lists them. */
 
 import type { Command } from 'commander';
+import { addAddCurator } from './addCurator';
 import { addBackup } from './backup';
 import { addImportServices } from './importServices';
 import { addImportWebsites } from './importWebsites';
@@ -11,6 +12,7 @@ export const COMMANDS: ((program: Command) => void)[] = [
   addServe,
   addImportWebsites,
   addImportServices,
+  addAddCurator,
   addBackup,
   addRestore,
 ];

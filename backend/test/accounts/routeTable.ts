@@ -30,6 +30,23 @@ export interface Step {
 const anyone = (status = 200): Statuses => [status, status, status, status];
 const users = (owner = 200, other = owner): Statuses => [401, owner, other, 401];
 
+/** None of the walk's callers is a curator, so each is refused before its request is read. */
+const CURATOR_ROUTES = [
+  'GET /curator/services',
+  'POST /curator/services',
+  'GET /curator/services/{id}',
+  'PUT /curator/services/{id}',
+  'GET /curator/guides/{country}',
+  'PUT /curator/guides/{country}',
+  ...['comments', 'notes'].flatMap((kind) => [
+    `GET /curator/hidden-${kind}`,
+    `POST /curator/hidden-${kind}/{id}/restore`,
+    `DELETE /curator/hidden-${kind}/{id}`,
+  ]),
+  'GET /curator/targets/{id}/report-count',
+  'POST /curator/targets/{id}/void',
+];
+
 /** In order: each step may rely on what the earlier ones have left. */
 export function routeTable(scene: Scene): Step[] {
   const { serviceId, commentId, email } = scene;
@@ -80,6 +97,7 @@ export function routeTable(scene: Scene): Step[] {
     step('DELETE /comments/{id}', users(204, 403), { param: commentId }),
     step('PUT /blocks/{handle}', users(403, 204), { param: scene.handle }),
     step('DELETE /blocks/{handle}', users(204), { param: scene.blockedHandle }),
+    ...CURATOR_ROUTES.map((route) => step(route, users(403))),
     step('DELETE /account', users(403), sending({ password: 'wrong' })),
     step('POST /auth/signout', users(204)),
   ];

@@ -1,8 +1,9 @@
-/** What a curator may write. The server also decides whether each domain is valid. */
+/** What a curator reads and writes. The server also decides whether each domain is valid. */
 
 import { z } from 'zod';
-import { CATEGORIES } from '../rules';
-import { countryCode, writtenText } from './common';
+import { CATEGORIES, GUIDE_SIZE } from '../rules';
+import { servicesQuery } from './catalog';
+import { countryCode, id, listOf, timestamp, writtenText } from './common';
 
 const NAME_LIMIT = 120;
 const LIST_LIMIT = 300;
@@ -44,3 +45,60 @@ export const serviceFields = z.object({
   active: z.boolean(SWITCH_RULE).default(true).describe('A service is deactivated, never deleted'),
 });
 export type ServiceFields = z.infer<typeof serviceFields>;
+
+export const serviceRecord = z.object({
+  id,
+  slug: z.string(),
+  name: z.string(),
+  category: z.enum(CATEGORIES),
+  countryCodes: z.array(z.string()),
+  domains: z.array(z.string()),
+  aliases: z.array(z.string()),
+  tier: z.int(),
+  alertsEligible: z.boolean(),
+  statusPageUrl: z.string().nullable(),
+  active: z.boolean(),
+  pickedIn: z.array(z.string()).describe('The countries whose guide has this service'),
+});
+export type ServiceRecord = z.infer<typeof serviceRecord>;
+export const serviceRecordList = listOf(serviceRecord);
+
+export const serviceRecordsQuery = servicesQuery.pick({ q: true, cursor: true }).extend({
+  inactiveOnly: z.stringbool().optional(),
+});
+export type ServiceRecordsQuery = z.infer<typeof serviceRecordsQuery>;
+
+export const guideChoice = z.object({
+  serviceIds: z
+    .array(id)
+    .max(GUIDE_SIZE, `must have at most ${GUIDE_SIZE} services`)
+    .describe('In the order shown: active services, each of another category'),
+});
+
+export const hiddenText = z.object({
+  id: id.describe("A note has its report's id"),
+  text: z.string(),
+  author: z.string().nullable().describe("A comment's handle. Notes are anonymous"),
+  targetName: z.string(),
+  flagCount: z.int(),
+  createdAt: timestamp,
+});
+export type HiddenText = z.infer<typeof hiddenText>;
+export const hiddenTextList = listOf(hiddenText);
+
+const moment = z.iso.datetime('must be a date and time');
+
+export const timeRange = z
+  .object({ from: moment, to: moment.describe('Exclusive') })
+  .refine(({ from, to }) => !(Date.parse(to) <= Date.parse(from)), {
+    path: ['to'],
+    error: 'must be later than the start',
+  });
+export type TimeRange = z.infer<typeof timeRange>;
+
+export const reportTally = z.object({
+  count: z.int(),
+  from: timestamp,
+  to: timestamp.describe('Never in the future, so that this range gains no more reports'),
+});
+export type ReportTally = z.infer<typeof reportTally>;

@@ -8,6 +8,10 @@ import { alertRoutes } from './alerts';
 import { authRoutes } from './auth';
 import { blockRoutes } from './blocks';
 import { commentRoutes } from './comments';
+import { curatorGuideRoutes } from './curatorGuides';
+import { curatorReportRoutes } from './curatorReports';
+import { curatorServiceRoutes } from './curatorServices';
+import { curatorTextRoutes } from './curatorTexts';
 import { flagRoutes } from './flags';
 import { homeRoutes } from './home';
 import { planRoutes } from './plans';
@@ -35,4 +39,8 @@ export const ROUTES: ((api: App, backend: Backend) => void)[] = [
   flagRoutes,
   blockRoutes,
   planRoutes,
+  curatorServiceRoutes,
+  curatorGuideRoutes,
+  curatorTextRoutes,
+  curatorReportRoutes,
 ];

@@ -1,0 +1,24 @@
+/** The curator's guide picks. */
+
+import { countryQuery, guideChoice, serviceRecordList } from '@outage/contract';
+import type { Backend } from '../../backend';
+import type { App } from '../types';
+
+export function curatorGuideRoutes(api: App, { curation: { guides } }: Backend): void {
+  const schema = { params: countryQuery, response: { 200: serviceRecordList } };
+
+  api.get(
+    '/curator/guides/:country',
+    { config: { access: 'curator' }, schema: { ...schema, summary: "A country's picks" } },
+    ({ params }) => guides.read(params.country),
+  );
+
+  api.put(
+    '/curator/guides/:country',
+    {
+      config: { access: 'curator' },
+      schema: { ...schema, summary: "Replace a country's picks", body: guideChoice },
+    },
+    ({ params, body }) => guides.choose(params.country, body.serviceIds),
+  );
+}

@@ -1,0 +1,57 @@
+/** The curator's services: searching, adding and editing. */
+
+import { idParams, serviceRecord, serviceRecordList, serviceRecordsQuery } from '@outage/contract';
+import type { Backend } from '../../backend';
+import { validService } from '../../services/catalog/services/saveServices';
+import type { App } from '../types';
+
+export function curatorServiceRoutes(api: App, { curation: { services } }: Backend): void {
+  api.get(
+    '/curator/services',
+    {
+      config: { access: 'curator' },
+      schema: {
+        summary: 'Search services, inactive ones too',
+        querystring: serviceRecordsQuery,
+        response: { 200: serviceRecordList },
+      },
+    },
+    ({ query }) => services.search(query),
+  );
+
+  api.post(
+    '/curator/services',
+    {
+      config: { access: 'curator' },
+      schema: { summary: 'Add a service', body: validService, response: { 201: serviceRecord } },
+    },
+    async ({ body }, reply) => reply.code(201).send(await services.add(body)),
+  );
+
+  api.get(
+    '/curator/services/:id',
+    {
+      config: { access: 'curator' },
+      schema: {
+        summary: 'Every field of a service',
+        params: idParams,
+        response: { 200: serviceRecord },
+      },
+    },
+    ({ params }) => services.read(params.id),
+  );
+
+  api.put(
+    '/curator/services/:id',
+    {
+      config: { access: 'curator' },
+      schema: {
+        summary: 'Replace every field of a service but its slug',
+        params: idParams,
+        body: validService.omit({ slug: true }),
+        response: { 200: serviceRecord },
+      },
+    },
+    ({ params, body }) => services.edit(params.id, body),
+  );
+}

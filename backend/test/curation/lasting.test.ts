@@ -1,0 +1,62 @@
+/** A curator's edits reach other processes, and outlast restarts and newer seeds. */
+
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SECOND } from '@outage/contract';
+import { expect, test } from 'vitest';
+import { loadSeed } from '../../src/services/catalog/loadSeed';
+import type { SeedFile } from '../../src/services/catalog/seedFile';
+import { withServer } from '../catalog/support';
+import { ASSETS, POSTGRES_URL } from '../support/database';
+import { storageForTest } from '../support/sharedServer';
+import { addService, choosePicks, editService, guideInApp, signUpCurator } from './support';
+
+test('a newer seed keeps the edits, and the picks still hold the rule', async () => {
+  const storage = await storageForTest();
+  await withServer(storage, async (server) => {
+    const curator = await signUpCurator(server);
+    const picks = [];
+    for (const slug of ['steam', 'netflix', 'instagram', 'whatsapp']) {
+      picks.push({ id: await server.api.idOf(slug) });
+    }
+    await choosePicks(curator, 'DE', [...picks, await addService(curator, 'our-own')]);
+    await editService(curator, await server.api.idOf('whatsapp'), { name: 'Renamed' });
+    await editService(curator, await server.api.idOf('spotify'), { active: false });
+
+    const seed: SeedFile = JSON.parse(await readFile(join(ASSETS, 'catalog.json'), 'utf8'));
+    const services = seed.services
+      .filter(({ slug }) => slug !== 'instagram')
+      .map((service) =>
+        service.slug === 'steam' ? { ...service, category: 'streaming' as const } : service,
+      );
+    await loadSeed(server.db, { ...seed, services, version: 'newer' });
+    // Or the next start would load the built seed over it.
+    await server.db.updateTable('installation').set({ seedVersion: seed.version }).execute();
+  });
+
+  await withServer(storage, async (server) => {
+    expect((await server.api.get('/services/whatsapp')).body.name).toBe('Renamed');
+    expect((await server.api.get('/services/spotify')).status).toBe(404);
+    expect(await guideInApp(server, 'DE')).toEqual(['netflix', 'whatsapp', 'our-own']);
+  });
+});
+
+test.runIf(POSTGRES_URL)('another process shows each edit after its next job', async () => {
+  const storage = await storageForTest();
+  await withServer(storage, (first) =>
+    withServer(storage, async (second) => {
+      const nextJob = () => {
+        second.clock.advance(SECOND);
+        return second.scheduler.runDue();
+      };
+      const curator = await signUpCurator(first);
+      const added = await addService(curator, 'everywhere');
+      await nextJob();
+      expect(await second.api.idOf('everywhere')).toBe(added.id);
+
+      await choosePicks(curator, 'DE', [added]);
+      await nextJob();
+      expect(await guideInApp(second, 'DE')).toEqual(['everywhere']);
+    }),
+  );
+});
