@@ -25,9 +25,8 @@ const ADULT = new RegExp(
 /** Ordinary words that hold one of the above. */
 const INNOCENT = new RegExp(
   anyOf(`
-    (?:es|sus|middle|wes|uni|sen)sex sex(?:tant|ton|tet|ta) s-?ex(?:p|ch|tr|am|ec|cel|hib) seks(?:jon|i[oy])
-    porni[cn] milford hamilf petits titsch nudeln snaked (?<=t)horny computas disputas slutsk
-    euxvideo jerome xxxl komilfo`),
+    (?:es|sus|middle|uni)sex sensex sextant (?<=[a-z]{3})sex(?:press|pert|plor|change|port|po\\.) seksjon
+    ^pornic\\. milford petits titsch nudeln thorny computas disputas euxvideo jerome xxxl komilfo`),
   'g',
 );
 

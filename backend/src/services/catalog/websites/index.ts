@@ -7,7 +7,7 @@ import { Refusal } from '../../../support/errors';
 import { displayDomain, parseDomain } from '../domain';
 import { websiteId } from '../ids';
 import { addWebsites } from './addWebsites';
-import { typedFragment } from './spelling';
+import { typedFragments } from './spelling';
 import { suggest, type SuggestionSources } from './suggest';
 
 export interface WebsiteMatches {
@@ -56,7 +56,8 @@ export function createWebsites(db: Db, sources: () => SuggestionSources): Websit
     async search(text) {
       const parsed = parseDomain(text);
       const exact = parsed.ok ? await known.fetch(websiteId(parsed.domain)) : undefined;
-      const suggested = await suggest(sources(), typedFragment(text));
+      const lists = typedFragments(text).map((fragment) => suggest(sources(), fragment));
+      const suggested = (await Promise.all(lists)).flat();
       const domains = new Set(exact ? [exact.domain, ...suggested] : suggested);
       return {
         items: [...domains].slice(0, WEBSITE_RESULT_LIMIT).map(entryOf),

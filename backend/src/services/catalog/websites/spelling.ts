@@ -16,9 +16,15 @@ export function unicodeSpelling(domain: string): string | null {
 }
 
 /** The part of a domain that the text stands for, whether it is a whole link or a few letters. */
-export function typedFragment(text: string): string {
+function typedFragment(text: string): string {
   const parsed = parseDomain(text);
   if (parsed.ok) return unicodeSpelling(parsed.host) ?? parsed.host;
   const words = withoutSmallTalk(text.normalize('NFKC').split(/\s+/));
   return spell(words.join('')).replace(/^(?:https?:\/\/)?(?:www\.)?|\/.*|[?!]+$/g, '');
+}
+
+/** Most names with an umlaut are registered without one: "münchen" is also muenchen.de. */
+export function typedFragments(text: string): string[] {
+  const spelledOut = text.normalize('NFC').replace(/[äöü]/gi, '$&e');
+  return [...new Set([typedFragment(text), typedFragment(spelledOut)])].filter(Boolean);
 }

@@ -36,7 +36,6 @@ export async function suggest(
   { db, head, placeOf }: SuggestionSources,
   fragment: string,
 ): Promise<string[]> {
-  if (fragment === '') return [];
   const leading = head.startingWith(fragment, LIMIT);
   // The prefixes with the most rows are those that the head fills a page for, and nothing outside
   // the head outranks those.
