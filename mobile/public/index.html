@@ -39,7 +39,7 @@
       }
       /* The splash, until the script has loaded. */
       #root:empty::before {
-        content: '%WEB_TITLE%';
+        content: 'Outage Checker';
         margin: auto;
         color: #858585;
         font:
