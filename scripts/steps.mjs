@@ -125,7 +125,7 @@ async function buildStep(name) {
   await writeFile(stamp, current);
 }
 
-export async function build(names = Object.keys(STEPS).filter((name) => name !== 'admin')) {
+export async function build(names = Object.keys(STEPS)) {
   await mkdir(STAMPS, { recursive: true });
   await mkdir(DIST, { recursive: true });
   await Promise.all(names.map(buildStep));
