@@ -157,7 +157,7 @@ test('a mistyped password or a dead link sets nothing, and says so', async ({ gu
 });
 
 test('an ordinary user is turned away', async ({ guest, server }) => {
-  await guest.page.goto('/admin/');
+  await guest.page.goto('/admin');
   await signIn(guest, (await newUser(server)).email);
   await expect(guest.alert("This is not a curator's account.")).toBeVisible();
   await expect(guest.page.getByRole('navigation')).toBeHidden();

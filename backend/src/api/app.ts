@@ -13,7 +13,7 @@ import { version } from '../../../package.json';
 import type { Backend } from '../backend';
 import { Refusal } from '../support/errors';
 import { BODY_LIMIT, errorHandler } from './errors';
-import { allowMetro, apiHeaders, guardApi } from './guards';
+import { allowMetro, commonHeaders, guardApi } from './guards';
 import { createHttpServer } from './httpServer';
 import { ReplyCache } from './ReplyCache';
 import { ROUTES } from './routes';
@@ -59,7 +59,7 @@ async function serveApi(api: App, backend: Backend, cache: ReplyCache): Promise<
 }
 
 export async function buildApp(backend: Backend): Promise<App> {
-  const cache = new ReplyCache(backend.clock, () => apiHeaders(backend));
+  const cache = new ReplyCache(backend.clock, commonHeaders(backend));
   const onError = errorHandler(backend);
   const app = fastify({
     serverFactory: (route) => createHttpServer(route, cache),

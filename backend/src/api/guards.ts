@@ -14,13 +14,22 @@ import type { App } from './types';
 const FLOOD = { max: 600, timeWindow: 10 * SECOND };
 const METRO_PORT = '8081';
 
-export function apiHeaders({ clock, demo }: Backend): Record<string, string> {
-  return {
-    date: new Date(clock.now()).toUTCString(),
-    'cache-control': 'private, no-store',
-    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-    'x-content-type-options': 'nosniff',
-    ...(demo && { [DEMO_HEADER]: 'true' }),
+/** The headers of every API reply. They change once a second, with the date. */
+export function commonHeaders({ clock, demo }: Backend): () => Record<string, string> {
+  let latest = { second: NaN, headers: {} };
+  return () => {
+    const second = Math.floor(clock.now() / SECOND);
+    if (second !== latest.second) {
+      const headers = {
+        date: new Date(second * SECOND).toUTCString(),
+        'cache-control': 'private, no-store',
+        'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+        'x-content-type-options': 'nosniff',
+        ...(demo && { [DEMO_HEADER]: 'true' }),
+      };
+      latest = { second, headers };
+    }
+    return latest.headers;
   };
 }
 
@@ -45,8 +54,10 @@ export async function allowMetro(app: App): Promise<void> {
 }
 
 export async function guardApi(api: App, backend: Backend, cache: ReplyCache): Promise<void> {
+  const headers = commonHeaders(backend);
+  api.decorateRequest('knownNetwork');
   api.addHook('onRequest', (request, reply, done) => {
-    reply.headers(apiHeaders(backend));
+    reply.headers(headers());
     done(isWrite(request) && !backend.local ? unbelievedProxy(request) : undefined);
   });
   api.addHook('onSend', (request, reply, _payload, done) => {
@@ -55,11 +66,9 @@ export async function guardApi(api: App, backend: Backend, cache: ReplyCache): P
   });
 
   await api.register(rateLimit, { ...FLOOD, global: false, cache: 50_000 });
-  const count = api.createRateLimit({
-    keyGenerator: (request) => networkOf(request) ?? '',
-    allowList: (request) => networkOf(request) === null,
-  });
+  const count = api.createRateLimit({ keyGenerator: (request) => networkOf(request) ?? '' });
   api.addHook('onRequest', async (request) => {
+    if (networkOf(request) === null) return;
     const tally = await count(request);
     if (!tally.isAllowed && tally.isExceeded) {
       throw new Refusal('too_many_attempts', 'Too many requests from this network.', tally.ttl);

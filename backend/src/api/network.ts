@@ -1,28 +1,43 @@
 /** Which network a request comes from, for the limits that an invented device id cannot dodge. */
 
+import { isIP } from 'node:net';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { Refusal } from '../support/errors';
 
-const LOCAL_RANGES = new Set(['loopback', 'private', 'uniqueLocal']);
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Worked out once: read it through `networkOf`. */
+    knownNetwork?: string | null;
+  }
+}
+
+const LOCAL_RANGES = {
+  local: [
+    '127.0.0.0/8',
+    '10.0.0.0/8',
+    '172.16.0.0/12',
+    '192.168.0.0/16',
+    '::1/128',
+    'fc00::/7',
+  ].map((range) => ipaddr.parseCIDR(range)),
+};
 /** Some proxies append the client's port. */
 const WITH_PORT = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
 
 /** An IPv4 address or an IPv6 /56. Null for loopback and private addresses, which have no limits. */
 export function networkOfAddress(text: string): string | null {
   const bare = text.replace(WITH_PORT, '$1$2');
-  if (!ipaddr.isValid(bare)) return 'unknown';
-  const address = ipaddr.process(bare);
-  if (LOCAL_RANGES.has(address.range())) return null;
+  const family = isIP(bare);
+  if (!family) return 'unknown';
+  const address = family === 4 ? ipaddr.IPv4.parse(bare) : ipaddr.process(bare.replace(/%.*/, ''));
+  if (ipaddr.subnetMatch(address, LOCAL_RANGES) === 'local') return null;
   return address.toByteArray().slice(0, 7).join('.');
 }
 
-const networks = new WeakMap<FastifyRequest, string | null>();
-
 export function networkOf(request: FastifyRequest): string | null {
-  let network = networks.get(request);
-  if (network === undefined) networks.set(request, (network = networkOfAddress(request.ip ?? '')));
-  return network;
+  if (request.knownNetwork === undefined) request.knownNetwork = networkOfAddress(request.ip ?? '');
+  return request.knownNetwork;
 }
 
 /** Behind a proxy that we do not believe, every client would look local and so have no limits. */

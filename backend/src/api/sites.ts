@@ -63,6 +63,7 @@ export async function serveSites(
       );
   });
 
+  app.get('/admin', (_request, reply) => reply.redirect('/admin/'));
   await app.register((site: App) => serveSite(site, join(assetsDir, 'web')));
   await app.register((site: App) => serveSite(site, join(assetsDir, 'admin')), {
     prefix: '/admin',

@@ -17,6 +17,19 @@ interface Call<Input, Output> {
   reject(error: unknown): void;
 }
 
+const ANSWERS_PER_TURN = 8;
+
+/** A few at a time, so that the next run's queries go out while these replies are being written. */
+async function answer<Input, Output>(
+  calls: Call<Input, Output>[],
+  outputs: Output[],
+): Promise<void> {
+  for (const [index, call] of calls.entries()) {
+    call.resolve(outputs[index] as Output);
+    if ((index + 1) % ANSWERS_PER_TURN === 0) await nextTurn();
+  }
+}
+
 export function batched<Input, Output>({
   run,
   batchLimit,
@@ -32,7 +45,7 @@ export function batched<Input, Output>({
       const calls = queue.splice(0, batchLimit);
       try {
         const outputs = await run(calls.map((call) => call.input));
-        calls.forEach((call, index) => call.resolve(outputs[index] as Output));
+        void answer(calls, outputs);
       } catch (error) {
         for (const call of calls) call.reject(error);
       }

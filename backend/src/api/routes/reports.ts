@@ -7,10 +7,22 @@ import {
   reportHeaders,
   reportList,
   reportsQuery,
+  type FiledReport,
+  type Status,
 } from '@outage/contract';
 import type { Backend } from '../../backend';
 import { networkOf } from '../network';
 import type { App } from '../types';
+
+/** The reports of one batch share a status, so it is written once, and not checked bar by bar. */
+function filedReportWriter(): (filed: FiledReport) => string {
+  const written = new WeakMap<Status, string>();
+  return ({ report, status }) => {
+    const json = written.get(status) ?? JSON.stringify(status);
+    written.set(status, json);
+    return `{"report":${JSON.stringify(report)},"status":${json}}`;
+  };
+}
 
 export function reportRoutes(api: App, { catalog, reports }: Backend): void {
   api.post(
@@ -24,8 +36,7 @@ export function reportRoutes(api: App, { catalog, reports }: Backend): void {
         body: newReport,
         response: { 201: filedReport },
       },
-      // The busiest write skips checking its own chart bar by bar.
-      serializerCompiler: () => JSON.stringify,
+      serializerCompiler: filedReportWriter,
     },
     async (request, reply) => {
       const filed = await reports.file(await catalog.entry(request.params.id), request.body, {

@@ -3,6 +3,7 @@
  * databases, and when the engine dies the pool starts another as it would redial a server.
  */
 
+import { existsSync } from 'node:fs';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 
@@ -33,8 +34,10 @@ export class EngineSocket extends Duplex {
 
   private start(): void {
     if (this.destroyed) return;
+    // Creating takes several engines' worth of memory, which only a worker's end gives back.
+    const task = existsSync(this.folder) ? 'serve' : 'create';
     this.engine = new Worker(new URL('./engine.mjs', import.meta.url), {
-      workerData: this.folder,
+      workerData: { task, folder: this.folder },
       execArgv: [],
     });
     this.engine.on('message', (reply: Uint8Array | null) => {
@@ -42,7 +45,7 @@ export class EngineSocket extends Duplex {
       else this.emit('connect');
     });
     this.engine.on('error', (error) => this.destroy(error));
-    this.engine.on('exit', () => this.destroy());
+    this.engine.on('exit', () => (task === 'create' ? this.start() : this.destroy()));
   }
 
   override _read(): void {

@@ -2,28 +2,25 @@
 
 import type { FiledReport, Status } from '@outage/contract';
 import { sql } from 'kysely';
-import { v7 as timeOrderedId } from 'uuid';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
-import { distinctPairs } from '../status/pairs';
-import { refreshSnapshots } from '../status/snapshots';
+import { advanceSnapshots } from '../status/advance';
 import type { StatusReader } from '../status/statusReader';
 import { claimWeight } from './networkWeight';
 import { insertReports, type ReportRecord } from './records';
 import { Throttle } from './throttle';
 
-export interface Submission extends Omit<ReportRecord, 'id' | 'createdAt' | 'counted'> {
+/** Its `createdAt` and `counted` are filled in here, if it is accepted. */
+export interface Submission extends ReportRecord {
   networkTargetHash: string | null;
 }
 
-type Accepted = Submission & ReportRecord;
-
-async function store(trx: Db, accepted: Accepted[], now: number): Promise<void> {
+async function store(trx: Db, accepted: Submission[], now: number): Promise<void> {
   const hashes = accepted.map((record) => record.networkTargetHash);
   const counted = await claimWeight(trx, hashes, now);
   accepted.forEach((record, index) => (record.counted = counted[index] === true));
   await insertReports(trx, accepted);
-  await refreshSnapshots(trx, distinctPairs(accepted), { now });
+  await advanceSnapshots(trx, accepted, now);
 }
 
 /** An account may have been deleted while its report waited, and must leave no trace. */
@@ -46,15 +43,15 @@ export async function fileBatch(
   const throttle = await Throttle.load(trx, submissions, now);
   const deleted = await deletedUsers(trx, submissions);
   const createdAt = new Date(now).toISOString();
-  const accepted: Accepted[] = [];
+  const accepted: Submission[] = [];
   const outcomes = submissions.map((submission) => {
     if (deleted.has(submission.userId)) return new Refusal('unauthorized', 'This account is gone.');
     const settled = throttle.firstTry(submission) ?? throttle.refusal(submission);
     if (settled) return settled;
-    const record = { ...submission, id: timeOrderedId(), createdAt, counted: false };
-    throttle.remember(record);
-    accepted.push(record);
-    return record;
+    submission.createdAt = createdAt;
+    throttle.remember(submission);
+    accepted.push(submission);
+    return submission;
   });
   if (accepted.length > 0) await store(trx, accepted, now);
 

@@ -1,6 +1,7 @@
 /** Filing, reading and voiding reports. */
 
 import type { Entry, FiledReport, NewReport, Report } from '@outage/contract';
+import { v7 as timeOrderedId } from 'uuid';
 import { exclusively } from '../../db/locks';
 import type { Db } from '../../db/tables';
 import { batched } from '../../support/batcher';
@@ -48,6 +49,9 @@ export function createReports({ db, clock, hash, statusSources }: Needs): Report
   return {
     async file(target, report, { userId, network, idempotencyKey }) {
       const outcome = await submit({
+        id: timeOrderedId(),
+        createdAt: '',
+        counted: false,
         targetId: target.id,
         targetType: target.type,
         countryCode: report.countryCode,

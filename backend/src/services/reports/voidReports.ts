@@ -30,7 +30,7 @@ export function voidReports(
       select country_code, count(*)::int as voided from changed group by 1`.execute(trx);
     await sql`update installation set counts_revision = counts_revision + 1`.execute(trx);
     const pairs = rows.map(({ countryCode }) => ({ targetId, countryCode }));
-    await refreshSnapshots(trx, pairs, { now: clock.now(), pastChanged: true });
+    await refreshSnapshots(trx, pairs, clock.now());
     return rows.reduce((sum, { voided }) => sum + voided, 0);
   });
 }

@@ -9,6 +9,7 @@ import {
   MINUTE,
   PROBLEM_TYPES,
   WINDOW_MINUTES,
+  baselineFor,
   stateFor,
   usualCount,
   type Chart,
@@ -32,6 +33,8 @@ export interface History extends Tally {
   quarter: number;
   usual: number[];
   usualCounted: number[];
+  /** The window lies within the last two bars, so no baseline this quarter hour is above this. */
+  baselineCeiling: number;
 }
 
 export type Activity = Pick<Status, 'chart' | 'problems' | 'mainProblem'>;
@@ -60,6 +63,15 @@ function tally(history: History, bars: Bar[]): Tally {
   return { counts, problems, unusual: unusual.sort((a, b) => a.bar - b.bar) };
 }
 
+function dailySums(bars: Bar[], quarter: number): number[] {
+  const sums = zeros(BASELINE_DAYS + 1);
+  for (const [barQuarter, , counted] of bars) {
+    const day = Math.floor((quarter - barQuarter) / CHART_BARS);
+    sums[day] = (sums[day] ?? 0) + counted;
+  }
+  return sums;
+}
+
 /** `bars` are the last HISTORY_BARS up to `quarter`. */
 export function historyOf(bars: Bar[], quarter: number): History {
   const earlierDays = Array.from({ length: CHART_BARS }, (): Bar[] => []);
@@ -71,6 +83,7 @@ export function historyOf(bars: Bar[], quarter: number): History {
     quarter,
     usual: earlierDays.map((days) => usualCount(days.map(([, total]) => total))),
     usualCounted: earlierDays.map((days) => usualCount(days.map(([, , counted]) => counted))),
+    baselineCeiling: baselineFor(dailySums(earlierDays.slice(-OPEN_BARS).flat(), quarter)),
     counts: zeros(CHART_BARS),
     unusual: [],
     problems: zeros(PROBLEM_TYPES.length),

@@ -34,6 +34,10 @@ export function firstMinuteOfWindow(now: number): number {
   return minuteOf(now) - WINDOW_MINUTES;
 }
 
+export function windowStart(now: number): Date {
+  return new Date(firstMinuteOfWindow(now) * MINUTE);
+}
+
 export function firstMinuteOfHour(now: number): number {
   return minuteOf(now) - 60;
 }

@@ -1,6 +1,6 @@
 /** Recomputes the stored indicator of some pairs from their per-minute counts. */
 
-import { BASELINE_DAYS, MINUTE, baselineFor, stateFor, type MeasuredState } from '@outage/contract';
+import { BASELINE_DAYS, baselineFor, stateFor, type MeasuredState } from '@outage/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import {
@@ -10,6 +10,7 @@ import {
   keyOf,
   minuteOf,
   pairColumns,
+  windowStart,
   type Pair,
 } from './pairs';
 
@@ -17,9 +18,8 @@ interface Measure extends Pair {
   reportCount: number;
   totalCount: number;
   hourCount: number;
-  /** The same window on each earlier day; null where the stored baseline is for this window. */
-  earlierDays: number[] | null;
-  storedBaseline: number;
+  /** The same window on each earlier day. */
+  earlierDays: number[];
   storedState: MeasuredState | null;
 }
 
@@ -28,31 +28,22 @@ interface Verdict extends Measure {
   state: MeasuredState;
 }
 
-export interface Refresh {
-  now: number;
-  /** Set after a change to past counts, which a stored baseline does not reflect. */
-  pastChanged?: boolean;
-}
-
-function windowStart(now: number): Date {
-  return new Date(firstMinuteOfWindow(now) * MINUTE);
-}
-
-async function measure(trx: Db, pairs: Pair[], { now, pastChanged }: Refresh): Promise<Measure[]> {
+async function measure(trx: Db, pairs: Pair[], now: number): Promise<Measure[]> {
   const first = sql.lit(firstMinuteOfWindow(now));
   const last = sql.lit(minuteOf(now));
   const back = sql`day * ${sql.lit(DAY_MINUTES)}`;
   const counts = sql`report_counts c
     where c.target_id = p.target_id and c.country_code = p.country_code`;
   const { rows } = await sql<Measure>`
-    select p.*, recent.*, s.baseline as stored_baseline, s.state as stored_state,
-      case when s.window_start = ${pastChanged ? null : windowStart(now)} then null else array(
-        select (select coalesce(sum(counted), 0)::int from ${counts}
+    select p.*, recent.*,
+      (select state from status_snapshots s
+        where s.target_id = p.target_id and s.country_code = p.country_code) as stored_state,
+      array_to_json(array(
+        select (select coalesce(sum(counted), 0) from ${counts}
           and minute between ${first} - ${back} and ${last} - ${back})
         from generate_series(1, ${sql.lit(BASELINE_DAYS)}) day
-      ) end as earlier_days
-    from unnest(${pairColumns(pairs)}) p (target_id, country_code)
-    left join status_snapshots s using (target_id, country_code),
+      )) as earlier_days
+    from unnest(${pairColumns(pairs)}) p (target_id, country_code),
     lateral (
       select coalesce(sum(counted) filter (where minute >= ${first}), 0)::int as report_count,
         coalesce(sum(total) filter (where minute >= ${first}), 0)::int as total_count,
@@ -92,24 +83,20 @@ async function announceOutages(trx: Db, pairs: Pair[], now: number): Promise<voi
   );
 }
 
-function baselineOf({ earlierDays, storedBaseline }: Measure): number {
-  return earlierDays ? baselineFor(earlierDays) : storedBaseline;
-}
-
 /** By pair key. A pair without recent reports has no snapshot, but still a usual count. */
 export async function readBaselines(
   db: Db,
   pairs: Pair[],
   now: number,
 ): Promise<Map<string, number>> {
-  const measures = pairs.length > 0 ? await measure(db, pairs, { now }) : [];
-  return new Map(measures.map((found) => [keyOf(found), baselineOf(found)]));
+  const measures = pairs.length > 0 ? await measure(db, pairs, now) : [];
+  return new Map(measures.map((found) => [keyOf(found), baselineFor(found.earlierDays)]));
 }
 
 /** Needs the `reports` lock, and pairs that are distinct. */
-export async function refreshSnapshots(trx: Db, pairs: Pair[], refresh: Refresh): Promise<void> {
-  const verdicts = (await measure(trx, pairs, refresh)).map((found): Verdict => {
-    const baseline = baselineOf(found);
+export async function refreshSnapshots(trx: Db, pairs: Pair[], now: number): Promise<void> {
+  const verdicts = (await measure(trx, pairs, now)).map((found): Verdict => {
+    const baseline = baselineFor(found.earlierDays);
     return { ...found, baseline, state: stateFor(found.reportCount, baseline) };
   });
   const isQuiet = ({ hourCount, totalCount }: Verdict): boolean => hourCount + totalCount === 0;
@@ -119,7 +106,7 @@ export async function refreshSnapshots(trx: Db, pairs: Pair[], refresh: Refresh)
     ({ state, storedState }) => state === 'likely_outage' && storedState !== state,
   );
 
-  if (active.length > 0) await store(trx, active, refresh.now);
+  if (active.length > 0) await store(trx, active, now);
   if (quiet.length > 0) await drop(trx, quiet);
-  if (newlyOut.length > 0) await announceOutages(trx, newlyOut, refresh.now);
+  if (newlyOut.length > 0) await announceOutages(trx, newlyOut, now);
 }

@@ -1,11 +1,11 @@
 /** Reads the full status of many pairs in a few queries. */
 
-import { stateFor, type Status } from '@outage/contract';
+import { stateAtAge, stateFor, type Status } from '@outage/contract';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/tables';
 import type { Clock } from '../../support/clock';
 import { badgeOf, readSnapshots, type Snapshots } from './badges';
-import { quarterOf, readBars } from './bars';
+import { quarterOf, readBars, type Bar } from './bars';
 import { HISTORY_BARS, OPEN_BARS, activityOf, historyOf, type History } from './chart';
 import { JustFiled } from './JustFiled';
 import { distinctPairs, keyOf, type Pair } from './pairs';
@@ -20,58 +20,84 @@ export interface StatusSources {
   justFiled: JustFiled;
 }
 
-const HISTORIES_KEPT = 5000;
+interface Charted extends Pair {
+  history: History;
+  bars: Bar[];
+}
 
-function outagesByTarget(snapshots: Snapshots, now: number): Map<string, string[]> {
+const HISTORIES_KEPT = 2000;
+
+/** The countries of each target's likely outages, in order. */
+function outagesByTarget({ byPair }: Snapshots, now: number): Map<string, string[]> {
   const outages = new Map<string, string[]>();
-  for (const snapshot of snapshots.byPair.values()) {
-    if (badgeOf(snapshot, snapshots, now).state !== 'likely_outage') continue;
-    const countries = outages.get(snapshot.targetId) ?? [];
-    outages.set(snapshot.targetId, [...countries, snapshot.countryCode].sort());
+  for (const { targetId, countryCode, state, computedAt } of byPair.values()) {
+    if (stateAtAge(state, now - computedAt.getTime()) !== 'likely_outage') continue;
+    if (!outages.get(targetId)?.push(countryCode)) outages.set(targetId, [countryCode]);
   }
+  for (const countries of outages.values()) countries.sort();
   return outages;
 }
 
 function createReader(): StatusReader {
   const histories = new LRUCache<string, History>({ max: HISTORIES_KEPT });
 
-  return async (db, asked, now) => {
-    const pairs = distinctPairs(asked);
-    const quarter = quarterOf(now);
-    const snapshots = await readSnapshots(db, pairs, { withOutages: true });
-    const outages = outagesByTarget(snapshots, now);
-    const quiet = pairs.filter((pair) => !snapshots.byPair.has(keyOf(pair)));
-    const quietBaselines = await readBaselines(db, quiet, now);
-
-    const requests = pairs.map((pair) => {
-      const historyKey = `${keyOf(pair)} ${quarter} ${snapshots.countsRevision}`;
-      const known = histories.get(historyKey);
+  async function readCharts(
+    db: Db,
+    pairs: Pair[],
+    quarter: number,
+    revision: number,
+  ): Promise<Charted[]> {
+    const requests = pairs.map(({ targetId, countryCode }) => {
+      const key = `${targetId}${countryCode} ${quarter} ${revision}`;
+      const known = histories.get(key);
       const firstQuarter = quarter + 1 - (known ? OPEN_BARS : HISTORY_BARS);
-      return { ...pair, historyKey, known, firstQuarter };
+      return { targetId, countryCode, key, known, firstQuarter };
     });
     const barsByRequest = await readBars(db, requests, quarter);
+    return requests.map(({ targetId, countryCode, key, known }, index) => {
+      const bars = barsByRequest[index] ?? [];
+      const history = known ?? historyOf(bars, quarter);
+      if (!known) histories.set(key, history);
+      return { targetId, countryCode, history, bars };
+    });
+  }
+
+  return async (db, asked, now) => {
+    const pairs = distinctPairs(asked);
+    const snapshots = await readSnapshots(db, pairs, { withOutages: true });
+    const outages = outagesByTarget(snapshots, now);
+    const charts = await readCharts(db, pairs, quarterOf(now), snapshots.countsRevision);
+    const unmeasured = charts.filter(
+      (pair) => pair.history.baselineCeiling > 1 && !snapshots.byPair.has(keyOf(pair)),
+    );
+    const baselines = await readBaselines(db, unmeasured, now);
 
     const statuses = new Map<string, Status>();
-    requests.forEach((request, index) => {
-      const bars = barsByRequest[index] ?? [];
-      const history = request.known ?? historyOf(bars, quarter);
-      histories.set(request.historyKey, history);
+    for (const pair of charts) {
+      const key = keyOf(pair);
       const {
         reportCount = 0,
         totalCount = 0,
-        baseline = quietBaselines.get(keyOf(request)) ?? 1,
-      } = snapshots.byPair.get(keyOf(request)) ?? {};
-      statuses.set(keyOf(request), {
-        ...badgeOf(request, snapshots, now),
+        baseline = baselines.get(key) ?? 1,
+      } = snapshots.byPair.get(key) ?? {};
+      const { state, computedAt } = badgeOf(pair, snapshots, now);
+      const { mainProblem, chart, problems } = activityOf(pair.history, pair.bars);
+      const heldBack = stateFor(totalCount, baseline) !== stateFor(reportCount, baseline);
+      const outageCountries = (outages.get(pair.targetId) ?? []).filter(
+        (code) => code !== pair.countryCode,
+      );
+      statuses.set(key, {
+        state,
+        computedAt,
         reportCount,
         baseline,
-        heldBack: stateFor(totalCount, baseline) !== stateFor(reportCount, baseline),
-        outageCountries: (outages.get(request.targetId) ?? []).filter(
-          (code) => code !== request.countryCode,
-        ),
-        ...activityOf(history, bars),
+        heldBack,
+        mainProblem,
+        outageCountries,
+        chart,
+        problems,
       });
-    });
+    }
     return asked.map((pair) => statuses.get(keyOf(pair)) as Status);
   };
 }

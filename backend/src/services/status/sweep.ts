@@ -20,7 +20,7 @@ export async function sweep(db: Db, clock: Clock): Promise<void> {
     .orderBy('countryCode')
     .execute();
   for (const chunk of chunksOf(pairs, CHUNK)) {
-    await exclusively(db, 'reports', (trx) => refreshSnapshots(trx, chunk, { now: clock.now() }));
+    await exclusively(db, 'reports', (trx) => refreshSnapshots(trx, chunk, clock.now()));
   }
   await db
     .updateTable('installation')

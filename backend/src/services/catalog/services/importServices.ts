@@ -3,6 +3,7 @@
 import type { Db } from '../../../db/tables';
 import { checkpoint, vacuum } from '../../../db/upkeep';
 import { OperatorError } from '../../../support/errors';
+import { settlePicks } from '../../curation/pickRule';
 import { planImport, type PlannedService } from './planImport';
 import type { Sheet } from './readSheet';
 import { saveServices } from './saveServices';
@@ -21,6 +22,7 @@ export async function importServices(db: Db, { rows }: Sheet): Promise<PlannedSe
     db,
     services.map(({ fields }) => fields),
   );
+  await settlePicks(db);
   await vacuum(db);
   await checkpoint(db);
   return services;
