@@ -1,4 +1,4 @@
-/** `npm run build [STEP...]`, which installing this package from git also runs. */
+/** `npm run build -- [STEP...]`: the steps whose inputs have changed. */
 
 import { build } from './steps.mjs';
 

@@ -1,4 +1,4 @@
-/** Importing this leaves the checkout installed and built. */
+/** Leaves the checkout installed and built. Packing it, or installing it from git, runs this too. */
 
 import { install } from './install.mjs';
 import { build } from './steps.mjs';

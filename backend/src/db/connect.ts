@@ -32,7 +32,7 @@ function embedded(dataDir: string): Connections {
     user: 'postgres',
     database: 'postgres',
     ssl: false,
-    stream: () => (socket = new EngineSocket(join(dataDir, 'database'), socket)),
+    stream: () => (socket = new EngineSocket(join(dataDir, 'database'), socket?.released)),
   });
   return {
     pool,
@@ -49,6 +49,7 @@ function server(connectionString: string): Connections {
     connectionString,
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     // A process that hangs must not hold a lock against the others for good.
     idle_in_transaction_session_timeout: MINUTE,
     // Compiling a query takes longer than any of ours runs.

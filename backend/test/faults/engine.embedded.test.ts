@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Worker } from 'node:worker_threads';
@@ -7,7 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { runCli, spawnServer } from '../support/process';
 import { startTestServer } from '../support/server';
 import { storageForTest } from '../support/sharedServer';
-import { expectNothingLost, startStorm } from '../support/storm';
+import { PATIENCE, expectNothingLost, startStorm } from '../support/storm';
 
 test('a dead worker means 5xx and then recovery, with nothing lost', async () => {
   const workers: Worker[] = [];
@@ -24,6 +25,29 @@ test('a dead worker means 5xx and then recovery, with nothing lost', async () =>
   expect(storm.failures.filter((status) => status < 500)).toEqual([]);
   expect(server.logs.join()).toContain('database lost');
   await expectNothingLost(server.db, storm.acknowledged);
+});
+
+// A limit on file size, which only Linux can put on a running process, stands in for a full disk.
+test.runIf(process.platform === 'linux')('a full disk means 5xx, and then recovery', async () => {
+  const storage = await storageForTest();
+  const server = await spawnServer(storage.env);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  const limitFiles = (bytes: string) =>
+    execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+  const storm = startStorm(server.api, await server.api.idOf('whatsapp'));
+  await storm.goesOnFor(100);
+  limitFiles('4096');
+  await expect.poll(() => storm.failures.length, PATIENCE).toBeGreaterThan(100);
+  expect((await server.api.get('/health')).status).toBe(503);
+  limitFiles('unlimited');
+  await storm.goesOnFor(100);
+  await storm.end();
+  await server.stop();
+
+  expect(storm.failures.filter((status) => status < 500)).toEqual([]);
+  const reopened = await startTestServer({ storage });
+  onTestFinished(reopened.stop);
+  await expectNothingLost(reopened.db, storm.acknowledged);
 });
 
 test('a report is flushed to the disk before it is acknowledged', async () => {

@@ -22,7 +22,7 @@ export interface TestStorage {
 
 /** Seeding takes seconds and copying does not, so the seeded folder is made once. */
 async function seededFolder() {
-  const contents = JSON.stringify(MIGRATIONS) + 'v2' + (await readFile(join(ASSETS, 'catalog.json')));
+  const contents = JSON.stringify(MIGRATIONS) + (await readFile(join(ASSETS, 'catalog.json')));
   const folder = join(ROOT, '.cache/test-databases', hash('sha1', contents));
   if (!existsSync(folder)) {
     await mkdir(join(folder, '..'), { recursive: true });

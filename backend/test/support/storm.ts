@@ -1,5 +1,6 @@
 /** A bounded storm of reports on a test's own server, and the checks that follow a fault. */
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import type { Db } from '../../src/db/tables';
@@ -18,7 +19,10 @@ export function startStorm(api: Api, targetId: string) {
       const reply = await api.report(targetId).catch(() => undefined);
       if (!reply) return;
       if (reply.status === 201) acknowledged.push(reply.body.report.id);
-      else failures.push(reply.status);
+      else {
+        failures.push(reply.status);
+        await sleep(50);
+      }
     }
   });
   return {

@@ -6,22 +6,34 @@
 import { existsSync } from 'node:fs';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
+import { SECOND } from '@outage/contract';
+
+/** While the engine cannot start, waiting queries fail at once instead of each trying in turn. */
+const RETRY_PAUSE = 2 * SECOND;
 
 export class EngineSocket extends Duplex {
   private engine?: Worker;
+  private isReady = false;
+  private nextStartAt = 0;
 
-  /** Settles once the engine has let go of the folder. */
-  readonly released = new Promise<void>((resolve) => this.once('close', resolve));
+  /** Once the engine has let go of the folder: the time from which another may be started. */
+  readonly released = new Promise<number>((resolve) => {
+    this.once('close', () => resolve(this.nextStartAt));
+  });
 
   constructor(
     private readonly folder: string,
-    private readonly previous?: EngineSocket,
+    private readonly lastReleased = Promise.resolve(0),
   ) {
     super();
   }
 
   connect(): void {
-    void Promise.resolve(this.previous?.released).then(() => this.start());
+    void this.lastReleased.then((nextStartAt) => {
+      this.nextStartAt = nextStartAt;
+      if (performance.now() >= nextStartAt) this.start();
+      else this.destroy(new Error('The embedded database has just failed to start.'));
+    });
   }
 
   setNoDelay(): void {
@@ -40,9 +52,13 @@ export class EngineSocket extends Duplex {
       workerData: { task, folder: this.folder },
       execArgv: [],
     });
-    this.engine.on('message', (reply: Uint8Array | null) => {
-      if (reply) this.push(reply);
-      else this.emit('connect');
+    this.engine.on('message', (reply: Uint8Array | string | null) => {
+      if (typeof reply === 'string') this.destroy(new Error(reply));
+      else if (reply) this.push(reply);
+      else {
+        this.isReady = true;
+        this.emit('connect');
+      }
     });
     this.engine.on('error', (error) => this.destroy(error));
     this.engine.on('exit', () => (task === 'create' ? this.start() : this.destroy()));
@@ -65,6 +81,7 @@ export class EngineSocket extends Duplex {
   }
 
   override _destroy(error: Error | null, done: (error: Error | null) => void): void {
+    if (this.engine && !this.isReady) this.nextStartAt = performance.now() + RETRY_PAUSE;
     void Promise.resolve(this.engine?.terminate()).then(() => done(error));
   }
 }

@@ -46,7 +46,7 @@ export class Browse {
   }
 
   async services(query: ServicesQuery): Promise<List<ServiceRow>> {
-    const found = this.catalog.services.find(query);
+    const found = await this.catalog.services.find(query);
     const start = Number(query.cursor ?? 0);
     const end = start + PAGE_SIZE;
     return {
@@ -66,7 +66,7 @@ export class Browse {
   }
 
   async search(q: string, country?: string): Promise<SearchResults> {
-    const services = this.catalog.services.find({ q, country }).slice(0, SEARCH_PREVIEW);
+    const services = (await this.catalog.services.find({ q, country })).slice(0, SEARCH_PREVIEW);
     const { items, checkable } =
       q.length >= WEBSITE_QUERY_MINIMUM
         ? await this.catalog.websites.search(q)

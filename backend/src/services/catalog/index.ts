@@ -20,11 +20,11 @@ export interface Catalog {
 export async function openCatalog(db: Db): Promise<Catalog> {
   const revisions = db.selectFrom('installation').select(['servicesRevision', 'websitesRevision']);
   let loaded = await revisions.executeTakeFirstOrThrow();
-  // The database reads the head while this thread indexes the services.
-  const first = await Promise.all([ServiceIndex.load(db), readHead(db)]);
-  let [services] = first;
+  // Before the services, whose search keys keep this thread busy for a while after they load.
+  const headRows = await readHead(db);
+  let services = await ServiceIndex.load(db);
   const placeOf = (domain: string): number | undefined => services.placeOfOwner(domain);
-  let head = new Head(first[1], placeOf);
+  let head = new Head(headRows, placeOf);
   const websites = createWebsites(db, () => ({ db, head, placeOf }));
 
   async function reload(): Promise<void> {

@@ -24,7 +24,16 @@ export interface ServiceFilter extends Scope {
 const SLICE = 200;
 const COMMON_ENDING = /(?:\.[a-z]{2,3})+$/;
 
+async function inSlices<Item>(items: Item[], work: (item: Item) => void): Promise<void> {
+  for (const slice of chunksOf(items, SLICE)) {
+    await pause();
+    slice.forEach(work);
+  }
+}
+
 export class ServiceIndex {
+  /** Only searches wait for their keys, which take longer to build than all the rest. */
+  private searchable = Promise.resolve();
   private readonly listed: ListedService[] = [];
   private readonly entries = new Map<string, ServiceEntry>();
   private readonly slugs = new Map<string, ServiceEntry>();
@@ -50,10 +59,10 @@ export class ServiceIndex {
 
     const picks = await db.selectFrom('guidePicks').selectAll().orderBy('position').execute();
     const index = new ServiceIndex(picks);
-    for (const slice of chunksOf(rows, SLICE)) {
-      for (const row of slice) index.add(row);
-      await pause();
-    }
+    await inSlices(rows, (row) => index.add(row));
+    index.searchable = inSlices(index.listed, (service) =>
+      index.search.add(service, rows[service.place] as Row),
+    );
     return index;
   }
 
@@ -77,7 +86,6 @@ export class ServiceIndex {
     this.listed.push(service);
     this.entries.set(id, entry);
     this.slugs.set(slug, entry);
-    this.search.add(service, row);
     for (const host of row.domains)
       this.hosts.set(host, [...(this.hosts.get(host) ?? []), service]);
   }
@@ -122,7 +130,7 @@ export class ServiceIndex {
 
   /** For a country without a guide: the leading service of each of five categories. */
   wellKnown(country: string): ServiceEntry[] {
-    const list = this.find({ country });
+    const list = this.list({ country });
     return CATEGORIES.map((category) => list.findIndex((entry) => entry.category === category))
       .sort((a, b) => a - b)
       .flatMap((index) => list[index] ?? [])
@@ -130,13 +138,14 @@ export class ServiceIndex {
   }
 
   /** Best first. */
-  find({ q, ...scope }: ServiceFilter): readonly ServiceEntry[] {
+  async find({ q, ...scope }: ServiceFilter): Promise<readonly ServiceEntry[]> {
     if (!q) return this.list(scope);
     const parsed = parseDomain(q);
     const owner = parsed.ok ? this.ownerOf(parsed.host, scope.country) : undefined;
     if (owner && (scope.category ?? owner.category) === owner.category) return [owner];
     // A domain that no service lists may still bear a name, as a brand's site for one country does.
     const text = parsed.ok ? displayDomain(parsed.domain).replace(COMMON_ENDING, '') : q;
+    await this.searchable;
     return this.search.find(text, scope).map(({ entry }) => entry);
   }
 
