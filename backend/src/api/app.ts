@@ -1,7 +1,7 @@
 /** Assembles the HTTP side: the API under its prefix, and the sites around it. */
 
 import swagger from '@fastify/swagger';
-import { API_PREFIX, QUERY_LIMIT } from '@outage/contract';
+import { API_PREFIX, QUERY_LIMIT, errorReply } from '@outage/contract';
 import fastify, { type FastifyReply } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -39,7 +39,10 @@ async function serveApi(api: App, backend: Backend, cache: ReplyCache): Promise<
       servers: [{ url: API_PREFIX }],
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: jsonSchemaTransform,
+    transform({ schema, ...route }) {
+      const response = { ...(schema?.response as object), '4XX': errorReply, '5XX': errorReply };
+      return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
+    },
   });
   await guardApi(api, backend, cache);
   api.decorateReply('shared', async function (this: FastifyReply, produce: () => Promise<object>) {
@@ -65,7 +68,7 @@ export async function buildApp(backend: Backend): Promise<App> {
     serverFactory: (route) => createHttpServer(route, cache),
     trustProxy: backend.settings.trustProxy,
     bodyLimit: BODY_LIMIT,
-    routerOptions: { maxParamLength: 10 * QUERY_LIMIT },
+    routerOptions: { maxParamLength: 10 * QUERY_LIMIT, errorReply },
     return503OnClosing: false,
     frameworkErrors: onError,
   }).withTypeProvider<ZodTypeProvider>();
