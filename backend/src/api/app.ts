@@ -68,7 +68,7 @@ export async function buildApp(backend: Backend): Promise<App> {
     serverFactory: (route) => createHttpServer(route, cache),
     trustProxy: backend.settings.trustProxy,
     bodyLimit: BODY_LIMIT,
-    routerOptions: { maxParamLength: 10 * QUERY_LIMIT, errorReply },
+    routerOptions: { maxParamLength: 10 * QUERY_LIMIT },
     return503OnClosing: false,
     frameworkErrors: onError,
   }).withTypeProvider<ZodTypeProvider>();
