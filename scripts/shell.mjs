@@ -9,6 +9,10 @@ export const ROOT = join(import.meta.dirname, '..');
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+// A SIGTERM for npm ends only the shell between it and this process, so that end stands in for one.
+const parent = process.ppid;
+setInterval(() => process.ppid === parent || process.kill(process.pid, 'SIGTERM'), 250).unref();
+
 /** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv }} Place */
 
 /**
