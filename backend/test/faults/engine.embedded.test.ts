@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { chmod, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Worker } from 'node:worker_threads';
 import { MINUTE } from '@outage/contract';
 import { sql } from 'kysely';
+import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
+import { connect } from '../../src/db/connect';
+import { readSettings } from '../../src/settings';
 import { runCli, spawnServer } from '../support/process';
 import { startTestServer } from '../support/server';
 import { storageForTest } from '../support/sharedServer';
@@ -80,6 +83,15 @@ test('a first start makes a private folder, which no second process can open', a
   const { code, stderr } = await runCli(['serve'], { DATA_DIR, PORT: '0' });
   expect(code).toBe(1);
   expect(stderr).toMatch(/in use by a running server.*Nothing was changed/);
+});
+
+test('a folder that holds other files keeps its mode, and only the database is closed', async () => {
+  const { env } = await storageForTest({ empty: true });
+  await writeFile(join(env.DATA_DIR, 'notes.txt'), '');
+  await chmod(env.DATA_DIR, 0o755);
+  await (await connect(readSettings(env), pino())).destroy();
+  const modeOf = async (name: string) => (await stat(join(env.DATA_DIR, name))).mode & 0o777;
+  expect([await modeOf('.'), await modeOf('database')]).toEqual([0o755, 0o700]);
 });
 
 test('the jobs checkpoint, vacuum and analyse, which the engine never does by itself', async () => {

@@ -4,7 +4,7 @@
  * It is JavaScript because Node 20 cannot start a worker from TypeScript.
  */
 
-import { closeSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import { chmodSync, closeSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parentPort, workerData } from 'node:worker_threads';
@@ -70,6 +70,7 @@ async function create(folder) {
     fsyncSync(file);
     closeSync(file);
   }
+  chmodSync(draft, 0o700);
   renameSync(draft, folder);
 }
 

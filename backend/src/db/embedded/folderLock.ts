@@ -1,9 +1,11 @@
 /** Two engines on one folder would lose rows. The system drops this lock when its holder dies. */
 
-import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
+import { chmodSync, closeSync, mkdirSync, openSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { OperatorError } from '../../support/errors';
+
+const OURS = /^(?:lock|database(?:\.new)?)$/;
 
 /** Returns the function that releases the folder. */
 export function lockFolder(folder: string): () => void {
@@ -16,6 +18,7 @@ export function lockFolder(folder: string): () => void {
         'Stop that first. Nothing was changed.',
     );
   }
-  chmodSync(folder, 0o700);
+  // A folder that holds other things too is not ours to close. The database's own always is.
+  if (readdirSync(folder).every((name) => OURS.test(name))) chmodSync(folder, 0o700);
   return () => closeSync(file);
 }
