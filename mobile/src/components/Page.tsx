@@ -1,13 +1,15 @@
-/** A screen of this app: the frame, the demo label, and the banner for reads that failed. */
+/** A screen of this app: the frame, its sheet, the demo label, and the banners. */
 
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Read } from '../domain/reads';
 import { useInstall } from '../stores/install';
 import { useTheme } from '../theme';
+import { PushNotice } from './PushNotice';
 import { ReadNotice } from './ReadNotice';
+import { SheetSlot } from './sheetSlot';
 import { Screen, Type, type ScreenProps } from './ui';
 
 interface Props extends Omit<ScreenProps, 'behind'> {
@@ -15,23 +17,27 @@ interface Props extends Omit<ScreenProps, 'behind'> {
   reads?: Read[];
 }
 
-export function Page({ reads = [], children, ...frame }: Props): ReactElement {
+export function Page({ reads = [], children, footer, sheet }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const demo = useInstall((install) => install.demo);
   const inFront = useIsFocused();
+  const [opened, setOpened] = useState<ReactNode>(null);
   return (
-    <Screen behind={!inFront} {...frame}>
-      {demo && (
-        <View style={[styles.demo, { backgroundColor: colors.accentWash }]}>
-          <Type variant="tab" tone="accent">
-            {t('app.demo')}
-          </Type>
-        </View>
-      )}
-      {inFront && <ReadNotice reads={reads} />}
-      {children}
-    </Screen>
+    <SheetSlot value={setOpened}>
+      <Screen behind={!inFront} footer={footer} sheet={inFront && (sheet ?? opened)}>
+        {demo && (
+          <View style={[styles.demo, { backgroundColor: colors.accentWash }]}>
+            <Type variant="tab" tone="accent">
+              {t('app.demo')}
+            </Type>
+          </View>
+        )}
+        {inFront && <ReadNotice reads={reads} />}
+        {inFront && <PushNotice />}
+        {children}
+      </Screen>
+    </SheetSlot>
   );
 }
 

@@ -3,12 +3,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Read, RequestFailure } from '../domain/reads';
 import { usePull } from '../hooks/usePull';
 import { formatMoment } from '../i18n/format';
-import { SPACING } from '../theme';
-import { Button, Notice, type NoticeProps } from './ui';
+import { Banner } from './Banner';
+import { Button, type NoticeProps } from './ui';
 
 function wordingFor(
   { kind }: RequestFailure,
@@ -43,23 +42,17 @@ export function ReadNotice({ reads }: { reads: Read[] }): ReactElement | null {
       ? t('notice.lastUpdated', { time: formatMoment(Math.min(...times)) })
       : undefined;
   return (
-    <View style={styles.slot}>
-      <Notice
-        {...wordingFor(failure, lastUpdated, t)}
-        action={
-          <Button
-            compact
-            kind="outlined"
-            label={t('common.retry')}
-            busy={refreshing}
-            onPress={onRefresh}
-          />
-        }
-      />
-    </View>
+    <Banner
+      {...wordingFor(failure, lastUpdated, t)}
+      action={
+        <Button
+          compact
+          kind="outlined"
+          label={t('common.retry')}
+          busy={refreshing}
+          onPress={onRefresh}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  slot: { paddingHorizontal: SPACING.margin, paddingTop: SPACING.row, paddingBottom: 2 },
-});

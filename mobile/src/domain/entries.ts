@@ -18,6 +18,11 @@ export function hasAddress(entry: Entry, address: Address): boolean {
   return type === address.type && name === address.name;
 }
 
+/** Detail's reply is an entry too, and its status is not worth storing twice. */
+export function bareEntry<Known extends Entry>(entry: Known): Known {
+  return { ...entry, status: undefined };
+}
+
 export function initialsOf(entry: Entry): string {
   const words = entry.type === 'service' ? entry.name.split(/[\s-]+/) : [entry.name];
   const [first = [], second] = words

@@ -1,8 +1,8 @@
-/** How a badge ages on the device, and which of two badges is the newer. */
+/** How a badge ages on the device, which of two is the newer, and which is the worse. */
 
 import type { Badge } from '@outage/contract';
-import { MINUTE, stateAtAge, type State } from '@outage/contract/rules';
-import type { Stamp } from './reads';
+import { MINUTE, SECOND, stateAtAge, type State } from '@outage/contract/rules';
+import type { Stamp, Stamped } from './reads';
 
 /** A badge with the stamp of the reply that brought it. */
 export type Reading = Badge & Stamp;
@@ -27,4 +27,24 @@ export function supersedes(reading: Reading, other: Reading, now = Date.now()): 
   const clockWasSetBack = Date.parse(earlier.computedAt) > later.servedAt + MINUTE;
   const lead = Date.parse(reading.computedAt) - Date.parse(other.computedAt);
   return lead === 0 || clockWasSetBack ? arrivedLater : lead > 0;
+}
+
+const WORST_FIRST: State[] = ['likely_outage', 'elevated', 'unknown', 'normal'];
+
+/** By the state that each row shows, which is that of `newestOf` where there is one. */
+export function worstFirst<Row extends Badge>(
+  rows: Stamped<Row>[],
+  newestOf: (row: Row) => Reading | undefined,
+  now = Date.now(),
+): Stamped<Row>[] {
+  const rank = ({ item, stamp }: Stamped<Row>): number =>
+    WORST_FIRST.indexOf(stateAt(newestOf(item) ?? readingOf(item, stamp), now));
+  return [...rows].sort((a, b) => rank(a) - rank(b));
+}
+
+/** Lists pass through caches on their way, so one served this soon after a write may lack it. */
+const LIST_LAG = 5 * SECOND;
+
+export function mayLack(list: Stamp | undefined, createdAt: string): boolean {
+  return (list?.servedAt ?? 0) < Date.parse(createdAt) + LIST_LAG;
 }

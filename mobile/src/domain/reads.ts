@@ -13,6 +13,12 @@ export interface Reply<Body> extends Stamp {
   body: Body;
 }
 
+/** A list's item, with the stamp of the reply that it came in. */
+export interface Stamped<Item> {
+  item: Item;
+  stamp: Stamp;
+}
+
 export type FailureKind =
   /** The device has no network. */
   | 'offline'

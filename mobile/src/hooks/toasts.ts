@@ -22,9 +22,22 @@ function toastThrottle({ code, retryAt }: RequestFailure): void {
   );
 }
 
+/** The refusals that have words of their own. */
+const WORDED = [
+  'unauthorized',
+  'forbidden',
+  'not_found',
+  'conflict',
+  'invalid_receipt',
+  'receipt_taken',
+  'not_configured',
+] as const;
+
 /** `reassurance` says what became of the user's input. */
 export function toastFailure(failure: RequestFailure, reassurance = ''): void {
   if (failure.kind === 'throttled') return toastThrottle(failure);
+  const code = WORDED.find((worded) => worded === failure.code);
+  if (code) return toastProblem(i18n.t(`failure.codes.${code}`), reassurance || undefined);
   const text = `${i18n.t(`failure.${failure.kind}.text`)} ${reassurance}`.trim();
   toastProblem(i18n.t(`failure.${failure.kind}.title`), text);
 }

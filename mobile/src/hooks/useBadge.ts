@@ -4,7 +4,7 @@ import { SECOND, type State } from '@outage/contract/rules';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { stateAt, supersedes, type Reading } from '../domain/freshness';
-import { noteReading, useReadings } from '../stores/readings';
+import { noteReading, readingKey, useReadings } from '../stores/readings';
 
 export interface ShownBadge {
   reading: Reading;
@@ -24,7 +24,7 @@ function watchClock(onTick: () => void): () => void {
 export function useBadge(id: string, country: string, own: Reading): ShownBadge;
 export function useBadge(id: string, country: string, own?: Reading): ShownBadge | undefined;
 export function useBadge(id: string, country: string, own?: Reading): ShownBadge | undefined {
-  const key = `${id}:${country}`;
+  const key = readingKey(id, country);
   const newer = useReadings(({ [key]: known }) =>
     known && (!own || supersedes(known, own)) ? known : undefined,
   );

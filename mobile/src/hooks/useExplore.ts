@@ -11,7 +11,7 @@ export interface Filter {
   category: Category | 'all';
 }
 
-interface ExploreList extends Omit<PagedRead<EntryRow>, 'loadMore'> {
+interface ExploreList extends Omit<PagedRead<EntryRow>, 'loadMore' | 'hasMore'> {
   loadMore?: () => void;
   /** The valid domain in the search, if the catalog lacks it. */
   checkable?: string;

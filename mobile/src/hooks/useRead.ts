@@ -4,7 +4,7 @@ import type { List } from '@outage/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Read, Reply, Stamp } from '../domain/reads';
+import type { Read, Reply, Stamped } from '../domain/reads';
 import { queryFor } from '../services/queryClient';
 import type { Resource } from '../services/resource';
 
@@ -28,10 +28,18 @@ export function useRead<Body>(resource: Resource<Body>, enabled = true): Read<Bo
   return readOf(query);
 }
 
+export function useReads<Body>(resources: Resource<Body>[], enabled = true): Read<Body>[] {
+  return useQueries({
+    queries: resources.map((resource) => ({ ...queryFor(resource), enabled })),
+    subscribed: useIsFocused(),
+  }).map(readOf);
+}
+
 export interface PagedRead<Item> {
   reads: Read[];
   /** Undefined until the first page is there. */
-  rows: { item: Item; stamp: Stamp }[] | undefined;
+  rows: Stamped<Item>[] | undefined;
+  hasMore: boolean;
   loadingMore: boolean;
   loadMore: () => void;
 }
@@ -46,14 +54,17 @@ export function usePagedRead<Item extends { id: string }>(
   const cursors = opened.url === url ? opened.cursors : [];
 
   const first = useRead(pageAt(), enabled);
-  const later = useQueries({
-    queries: cursors.map((cursor) => ({ ...queryFor(pageAt(cursor)), enabled })),
-    subscribed: useIsFocused(),
-  }).map(readOf);
+  // New items push others off the first page, into a gap above the second.
+  const afterFirst = first.reply?.body.nextCursor;
+  const gap = afterFirst && cursors.length > 0 && !cursors.includes(afterFirst) ? [afterFirst] : [];
+  const later = useReads(
+    [...gap, ...cursors].map((cursor) => pageAt(cursor)),
+    enabled,
+  );
   const pages = [first, ...later];
 
   // An entry can move between pages that were read at different times.
-  const rows = new Map<string, { item: Item; stamp: Stamp }>();
+  const rows = new Map<string, Stamped<Item>>();
   for (const { reply } of pages) {
     reply?.body.items.forEach((item) => rows.set(item.id, { item, stamp: reply }));
   }
@@ -63,6 +74,7 @@ export function usePagedRead<Item extends { id: string }>(
   return {
     reads: pages,
     rows: first.reply && [...rows.values()],
+    hasMore: next !== undefined,
     loadingMore: last !== first && !last.reply && last.busy,
     loadMore() {
       if (next !== undefined) setOpened({ url, cursors: [...cursors, next] });

@@ -1,12 +1,13 @@
 /** Filing a report, and the notes on an entry's recent reports. */
 
 import type { Entry, Report } from '@outage/contract';
-import { SECOND, tidyText, type ProblemType } from '@outage/contract/rules';
+import { tidyText, type ProblemType } from '@outage/contract/rules';
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressOf } from '../domain/entries';
+import { mayLack } from '../domain/freshness';
 import type { Read } from '../domain/reads';
 import { catalogApi } from '../services/catalogApi';
 import { heldReply, putReply, queryClient } from '../services/queryClient';
@@ -18,9 +19,6 @@ import { keepOwnReport, useOwnReport } from '../stores/ownReports';
 import { toastFailure, toastSuccess } from './toasts';
 import { useRead } from './useRead';
 
-/** Lists pass through caches on their way, so one served this soon after a report may lack it. */
-const LIST_LAG = 5 * SECOND;
-
 export function useNotes(targetId: string, country: string): { read: Read; notes?: Report[] } {
   const read = useRead(reportsApi.notes(targetId, country));
   const own = useOwnReport(targetId);
@@ -29,7 +27,7 @@ export function useNotes(targetId: string, country: string): { read: Read; notes
     own?.note &&
     own.country === country &&
     !listed?.some(({ id }) => id === own.id) &&
-    (read.reply?.servedAt ?? 0) < Date.parse(own.createdAt) + LIST_LAG;
+    mayLack(read.reply, own.createdAt);
   return { read, notes: ownIsMissing ? [own, ...(listed ?? [])] : listed };
 }
 

@@ -1,17 +1,26 @@
-/** Reads the device's settings and cache before the first screen, and follows the device after. */
+/** Reads the device's settings, token and cache before the first screen, and follows the device after. */
 
 import { useEffect, useState } from 'react';
 import { watchDemoHeader } from '../services/http';
-import { followDevice, restoreReplies } from '../services/queryClient';
+import { followDevice, forgetReplies, restoreReplies } from '../services/queryClient';
+import { currentToken, isPersonal, restoreToken } from '../services/signIn';
 import { noteDemo } from '../stores/install';
 import { restoreStores } from '../stores/storedState';
+import { followSignIn } from './signInChanges';
+
+async function restore(): Promise<void> {
+  await Promise.all([restoreStores(), restoreReplies(), restoreToken()]);
+  // The token can go while the cache stays, as when a phone is restored from a backup.
+  if (currentToken() === null) await forgetReplies(isPersonal);
+}
 
 export function useStartup(): boolean {
   const [started, setStarted] = useState(false);
   useEffect(() => followDevice(), []);
+  useEffect(() => followSignIn(), []);
   useEffect(() => watchDemoHeader(noteDemo), []);
   useEffect(() => {
-    void Promise.all([restoreStores(), restoreReplies()]).then(() => setStarted(true));
+    void restore().then(() => setStarted(true));
   }, []);
   return started;
 }

@@ -13,7 +13,7 @@ function format(moment: Moment, parts: Intl.DateTimeFormatOptions): string {
   return new Date(moment).toLocaleString(undefined, { ...CLOCK, ...parts });
 }
 
-const TWELVE_HOURS = new Intl.DateTimeFormat(undefined, {
+export const TWELVE_HOURS = new Intl.DateTimeFormat(undefined, {
   ...CLOCK,
   hour: 'numeric',
 }).resolvedOptions().hour12;
@@ -21,6 +21,11 @@ const TIME = { hour: TWELVE_HOURS ? 'numeric' : '2-digit', minute: '2-digit' } a
 
 export function formatTime(moment: Moment): string {
   return format(moment, TIME);
+}
+
+/** A time picker's date, whose time of day is in UTC. */
+export function formatTimeOfDay(date: Date): string {
+  return format(date.getTime(), { ...TIME, timeZone: 'UTC' });
 }
 
 /** A full hour, as short as the locale allows: "18:00" or "6 PM". */

@@ -2,14 +2,24 @@
 
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { useAccountUpkeep } from '../hooks/useAccountUpkeep';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { BlockedScreen } from '../screens/comments/BlockedScreen';
+import { CommentsScreen } from '../screens/comments/CommentsScreen';
 import { CrashScreen } from '../screens/CrashScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { CountryScreen } from '../screens/onboarding/CountryScreen';
 import { GuideScreen } from '../screens/onboarding/GuideScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { PlansScreen } from '../screens/plans/PlansScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { forgetReplies } from '../services/queryClient';
 import { usePreferences } from '../stores/preferences';
@@ -35,6 +45,9 @@ export function RootStack(): ReactElement {
   const { t } = useTranslation();
   const { scheme, colors, reducedMotion } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const titled = (key: ParseKeys): { title: string } => ({ title: t(key) });
+  useAccountUpkeep();
+
   return (
     <NavigationContainer
       linking={linking}
@@ -55,13 +68,29 @@ export function RootStack(): ReactElement {
         <Screen name="Tabs" component={TabsOrWelcome} />
         <Screen name="Service" component={DetailScreen} />
         <Screen name="Website" component={DetailScreen} />
-        <Screen name="Guide" component={GuideScreen} options={{ title: t('guide.heading') }} />
+        <Screen name="Guide" component={GuideScreen} options={titled('guide.heading')} />
+        <Screen name="Country" component={CountryScreen} options={titled('country.heading')} />
+        <Screen name="About" component={AboutScreen} options={titled('about.heading')} />
+        <Screen name="Comments" component={CommentsScreen} options={titled('comments.heading')} />
+        <Screen name="SignIn" component={SignInScreen} options={titled('account.signin.action')} />
         <Screen
-          name="Country"
-          component={CountryScreen}
-          options={{ title: t('country.heading') }}
+          name="ForgotPassword"
+          component={ForgotPasswordScreen}
+          options={titled('reset.heading')}
         />
-        <Screen name="About" component={AboutScreen} options={{ title: t('about.heading') }} />
+        <Screen
+          name="ResetPassword"
+          component={ResetPasswordScreen}
+          options={titled('reset.newHeading')}
+        />
+        <Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={titled('deletion.heading')}
+        />
+        <Screen name="Blocked" component={BlockedScreen} options={titled('blocks.heading')} />
+        <Screen name="Alerts" component={AlertsScreen} options={titled('alerts.heading')} />
+        <Screen name="Plans" component={PlansScreen} options={titled('plans.heading')} />
       </Navigator>
     </NavigationContainer>
   );

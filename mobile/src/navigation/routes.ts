@@ -11,6 +11,11 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** What a guest was about to do when asked to sign in: save an entry, then go on to a screen. */
+export type Errand = { save?: string; next?: 'Alerts' };
+
+export type Limit = 'saved' | 'alerts';
+
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Service: { slug: string; country?: string };
@@ -18,6 +23,14 @@ export type StackRoutes = {
   Guide: undefined;
   Country: undefined;
   About: undefined;
+  Comments: { id: string };
+  SignIn: Errand | undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token?: string } | undefined;
+  DeleteAccount: undefined;
+  Blocked: undefined;
+  Alerts: undefined;
+  Plans: { reached?: Limit } | undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
@@ -37,6 +50,14 @@ export const linking: LinkingOptions<StackRoutes> = {
       Guide: 'guide',
       Country: 'country',
       About: 'about',
+      Comments: 'comments/:id',
+      SignIn: 'sign-in',
+      ForgotPassword: 'forgot-password',
+      ResetPassword: 'reset-password',
+      DeleteAccount: 'delete-account',
+      Blocked: 'blocked',
+      Alerts: 'notifications',
+      Plans: 'plans',
     },
   },
 };

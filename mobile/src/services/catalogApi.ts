@@ -14,7 +14,7 @@ import type {
 } from '@outage/contract';
 import type { Address } from '../domain/entries';
 import { readingOf, supersedes } from '../domain/freshness';
-import { send } from './http';
+import { write } from './http';
 import { urlOf, type Resource } from './resource';
 
 export type Detail = ServiceDetail | WebsiteDetail;
@@ -47,8 +47,6 @@ export const catalogApi = {
 
   about: (): Resource<About> => ({ url: '/about' }),
 
-  async checkDomain(domain: string): Promise<WebsiteEntry> {
-    const request = { method: 'POST', url: '/websites/check', data: { domain } };
-    return (await send<WebsiteEntry>(request)).body;
-  },
+  checkDomain: (domain: string): Promise<WebsiteEntry> =>
+    write('POST', '/websites/check', { domain }),
 };

@@ -1,4 +1,4 @@
-/** The one HTTP client. It stamps every reply, and reduces every failure to a RequestFailure. */
+/** The one HTTP client. It sends the token, stamps replies, and reduces failures to one shape. */
 
 import type { ErrorReply } from '@outage/contract';
 import { API_PREFIX, DEMO_HEADER, SECOND } from '@outage/contract/rules';
@@ -6,8 +6,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { RequestFailure, type Reply } from '../domain/reads';
 import { SERVER_ORIGIN } from './config';
+import { changeToken, currentToken, isPersonal } from './signIn';
 
 const NO_CONTENT = 204;
+const UNAUTHORIZED = 401;
 const TOO_MANY_REQUESTS = 429;
 const CAPTIVE_PORTAL = 511;
 
@@ -32,19 +34,45 @@ function failureIn(response: AxiosResponse): RequestFailure | undefined {
   return new RequestFailure(code ? 'refused' : 'unreachable', code);
 }
 
-export async function send<Body>(request: AxiosRequestConfig): Promise<Reply<Body>> {
+export function requireNetwork(): void {
   if (!onlineManager.isOnline()) throw new RequestFailure('offline');
+}
 
-  const response = await http.request<Body>(request).catch((error: unknown) => {
+/** An account's data is neither asked for by a guest, nor let in once its sign-in has ended. */
+function requireOwner({ url }: AxiosRequestConfig, token: string | null): void {
+  if (isPersonal(url) && (token === null || token !== currentToken())) {
+    throw new RequestFailure('refused', 'unauthorized');
+  }
+}
+
+export async function send<Body>(request: AxiosRequestConfig): Promise<Reply<Body>> {
+  const token = currentToken();
+  requireOwner(request, token);
+  requireNetwork();
+
+  const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  const response = await http.request<Body>({ ...request, headers }).catch((error: unknown) => {
     const timedOut = isAxiosError(error) && error.code === 'ETIMEDOUT';
     throw new RequestFailure(timedOut ? 'timeout' : 'unreachable');
   });
+  requireOwner(request, token);
   const failure = failureIn(response);
+  if (token !== null && response.status === UNAUTHORIZED && failure?.code !== 'wrong_credentials') {
+    if (token === currentToken()) changeToken(null, { expired: true });
+    // A read is repeated as a guest's. A write never is.
+    if (request.method === undefined) return send(request);
+  }
   if (failure) throw failure;
 
   const fetchedAt = Date.now();
   const servedAt = Date.parse(String(response.headers.date)) || fetchedAt;
   return { body: response.data, fetchedAt, servedAt };
+}
+
+/** A write whose reply needs no stamp. The server refuses an empty body that names a type. */
+export async function write<Body>(method: string, url: string, data?: object): Promise<Body> {
+  const headers = data ? {} : { 'Content-Type': false };
+  return (await send<Body>({ method, url, data, headers })).body;
 }
 
 /** Tells `listener`, at each good API reply, whether the server's reports are simulated. */

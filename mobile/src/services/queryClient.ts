@@ -1,7 +1,13 @@
 /** The replies held in memory: when they refresh, and how they reach the device's cache. */
 
 import { MINUTE, SECOND } from '@outage/contract/rules';
-import { onlineManager, QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryClient,
+  QueryObserver,
+  type QueryFilters,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import type { Reply, RequestFailure } from '../domain/reads';
 import { watchDevice } from './deviceEvents';
 import { send } from './http';
@@ -44,7 +50,7 @@ export function putReply<Body>(resource: Resource<Body>, reply: Reply<Body>): vo
 }
 
 export function queryFor<Body>(resource: Resource<Body>): UseQueryOptions<Reply<Body>> {
-  const { url, transient } = resource;
+  const { url, transient, steady } = resource;
   const failures = (): number => failuresInARow.get(url) ?? 0;
   return {
     queryKey: [url],
@@ -58,10 +64,32 @@ export function queryFor<Body>(resource: Resource<Body>): UseQueryOptions<Reply<
         throw failure;
       }
     },
-    refetchInterval: () => Math.min(MINUTE * 2 ** failures(), LONGEST_PAUSE),
+    refetchInterval: () =>
+      (!steady || failures() > 0) && Math.min(MINUTE * 2 ** failures(), LONGEST_PAUSE),
     refetchOnWindowFocus: 'always',
     gcTime: transient ? 5 * MINUTE : Infinity,
   };
+}
+
+/** Gives up a read that is under way, since its reply would be older than a write's. */
+export function stopReading<Body>({ url }: Resource<Body>): void {
+  void queryClient.cancelQueries({ queryKey: [url] });
+}
+
+/** After a write: reads again what is on screen, and the rest when it next is. */
+export async function rereadReplies(urls: RegExp): Promise<void> {
+  const filters: QueryFilters = { predicate: ({ queryKey }) => urls.test(String(queryKey[0])) };
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Tells `listener` what is held of a resource whenever that may have changed. It reads nothing. */
+export function watchReply<Body>(
+  resource: Resource<Body>,
+  listener: (body: Body | undefined) => void,
+): () => void {
+  const observer = new QueryObserver(queryClient, { ...queryFor(resource), enabled: false });
+  return observer.subscribe(({ data }) => listener(data?.body));
 }
 
 /** Fills memory from the device's cache, marked as due for a refresh. */

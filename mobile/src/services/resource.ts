@@ -8,6 +8,8 @@ export interface Resource<Body> {
   url: string;
   /** Left out of the device's cache, as searches are. */
   transient?: boolean;
+  /** Changes too seldom to be read again every minute. */
+  steady?: boolean;
   /** True where `held` must survive the arrival of `arrived`. */
   outlives?: (held: Reply<Body>, arrived: Reply<Body>) => boolean;
 }

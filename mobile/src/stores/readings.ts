@@ -5,6 +5,10 @@ import { supersedes, type Reading } from '../domain/freshness';
 
 export const useReadings = create<Record<string, Reading>>(() => ({}));
 
+export function readingKey(id: string, country: string): string {
+  return `${id}:${country}`;
+}
+
 export function noteReading(key: string, reading: Reading): void {
   const known = useReadings.getState()[key];
   if (!known || supersedes(reading, known)) useReadings.setState({ [key]: reading });

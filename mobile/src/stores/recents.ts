@@ -1,6 +1,7 @@
 /** The last entries that were opened. They never leave the device. */
 
 import type { Entry } from '@outage/contract';
+import { bareEntry } from '../domain/entries';
 import { soundItems, storedState } from './storedState';
 
 const KEPT = 5;
@@ -10,8 +11,7 @@ export const useRecents = storedState<{ entries: Entry[] }>('recents', ({ entrie
 }));
 
 export function rememberEntry(opened: Entry): void {
-  // Detail's reply is an entry too, and its status is not worth storing twice.
-  const entry = { ...opened, status: undefined };
+  const entry = bareEntry(opened);
   useRecents.setState(({ entries }) => ({
     entries: [entry, ...entries.filter(({ id }) => id !== entry.id)].slice(0, KEPT),
   }));

@@ -11,6 +11,7 @@ const KINDS = {
   main: { fill: 'accent', outline: 'accent', text: 'page' },
   solid: { fill: 'ink', outline: 'ink', text: 'page' },
   outlined: { fill: 'panel', outline: 'strongLine', text: 'ink' },
+  danger: { fill: 'panel', outline: 'bad', text: 'bad' },
 } satisfies Record<string, Record<string, Tone>>;
 
 interface Props {

@@ -1,7 +1,10 @@
 /** The app's icons, imported one by one so that the rest of Lucide stays out of the bundle. */
 
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Bug from 'lucide-react-native/icons/bug';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -13,12 +16,14 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Earth from 'lucide-react-native/icons/earth';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Flag from 'lucide-react-native/icons/flag';
 import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
@@ -27,8 +32,10 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -38,7 +45,10 @@ import { useTheme, type Tone } from '../../theme';
 const GLYPHS = {
   alert: CircleAlert,
   back: ArrowLeft,
+  ban: Ban,
+  bell: Bell,
   bookmark: Bookmark,
+  bookmarkCheck: BookmarkCheck,
   bug: Bug,
   card: CreditCard,
   check: Check,
@@ -47,11 +57,13 @@ const GLYPHS = {
   close: X,
   earth: Earth,
   external: ExternalLink,
+  flag: Flag,
   globe: Globe,
   history: History,
   home: House,
   info: Info,
   logIn: LogIn,
+  logOut: LogOut,
   more: Ellipsis,
   network: Network,
   pin: MapPin,
@@ -65,6 +77,8 @@ const GLYPHS = {
   share: Share2,
   sunMoon: SunMoon,
   tip: Lightbulb,
+  trash: Trash,
+  user: User,
   warning: TriangleAlert,
   wifiOff: WifiOff,
 };

@@ -1,6 +1,6 @@
 /** A labelled field, with its hint or error below at the left and a count at the right. */
 
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { RADII, SIZES, textStyle, useTheme } from '../../theme';
 import { SheetTextInput } from './sheetPlatform';
@@ -8,21 +8,24 @@ import { Stack } from './Stack';
 import { Type } from './Type';
 import { webOnly } from './webOnly';
 
-interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: string;
   count?: string;
+  /** A control in the count's place. */
+  aside?: ReactNode;
   /** Inside a sheet, which then rises with the keyboard. */
   inSheet?: boolean;
   onFocusChange?: (focused: boolean) => void;
 }
 
-export function TextField(props: Props): ReactElement {
-  const { label, hint, error, count, inSheet, onFocusChange, ...input } = props;
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hint, error, count, aside, inSheet, onFocusChange, ...input } = props;
   const { colors, textScale } = useTheme();
   const [focused, setFocused] = useState(false);
-  const Input = inSheet ? SheetTextInput : TextInput;
+  const Input = inSheet ? (SheetTextInput as unknown as typeof TextInput) : TextInput;
   const calmOutline = focused ? colors.accent : colors.strongLine;
 
   function focus(next: boolean): void {
@@ -55,9 +58,11 @@ export function TextField(props: Props): ReactElement {
         <Type variant="small" tone={error ? 'bad' : 'quietInk'} role={error ? 'alert' : undefined}>
           {error ?? hint}
         </Type>
-        <Type variant="micro" tone={error ? 'bad' : 'quietInk'}>
-          {count}
-        </Type>
+        {aside ?? (
+          <Type variant="micro" tone={error ? 'bad' : 'quietInk'}>
+            {count}
+          </Type>
+        )}
       </Stack>
     </Stack>
   );
@@ -65,6 +70,8 @@ export function TextField(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   input: {
+    // Stays above the overhanging touch area of an aside.
+    zIndex: 1,
     minHeight: SIZES.field,
     borderWidth: 1,
     borderRadius: RADII.card,

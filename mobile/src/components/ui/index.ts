@@ -22,6 +22,7 @@ export * from './Stack';
 export * from './TextField';
 export * from './TextLink';
 export * from './ToastOutlet';
+export * from './ToggleRow';
 export * from './Touch';
 export * from './TwoWaySwitch';
 export * from './Type';

@@ -1,19 +1,24 @@
 /** Detail once the entry is known: the answer first, then the evidence. */
 
 import type { Entry } from '@outage/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading } from '../../components/Awaiting';
 import { BackRow } from '../../components/BackRow';
 import { kindKey } from '../../components/EntryItem';
 import { LogoTile } from '../../components/LogoTile';
 import { Page } from '../../components/Page';
+import { SaveButton } from '../../components/SaveButton';
+import { useSheet } from '../../components/sheetSlot';
 import { Button, IconButton, Placeholder, ScreenHeader, ScreenScroll } from '../../components/ui';
 import { shareEntry } from '../../hooks/shareEntry';
+import { useComments } from '../../hooks/useComments';
 import type { EntryDetail } from '../../hooks/useDetail';
 import { usePull } from '../../hooks/usePull';
 import { useNotes } from '../../hooks/useReports';
 import { countryName } from '../../i18n/countryName';
+import { LatestComments } from '../comments/LatestComments';
+import { AlertsButton } from './AlertsButton';
 import { ChartCard } from './ChartCard';
 import { Elsewhere } from './Elsewhere';
 import { ProblemBreakdown } from './ProblemBreakdown';
@@ -26,24 +31,30 @@ interface Props extends EntryDetail {
   country: string;
 }
 
+function ReportButton(subject: Pick<Props, 'entry' | 'country'>): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  return (
+    <Button
+      label={t('detail.report')}
+      onPress={() => sheet.open(<ProblemForm {...subject} onClose={sheet.close} />)}
+    />
+  );
+}
+
 export function EntryPage({ entry, country, read, badge, status, owner }: Props): ReactElement {
   const { t } = useTranslation();
-  const [reporting, setReporting] = useState(false);
   const notes = useNotes(entry.id, country);
-  const reads = [read, notes.read];
   const failed = read.failure !== null;
+  // The answer comes first: comments wait until it is there.
+  const thread = useComments(entry.id, status !== undefined || failed);
+  const reads = [read, notes.read, ...thread.reads];
 
   return (
-    <Page
-      reads={reads}
-      footer={<Button label={t('detail.report')} onPress={() => setReporting(true)} />}
-      sheet={
-        reporting && (
-          <ProblemForm entry={entry} country={country} onClose={() => setReporting(false)} />
-        )
-      }
-    >
+    <Page reads={reads} footer={<ReportButton entry={entry} country={country} />}>
       <BackRow>
+        {entry.alertsEligible && <AlertsButton entry={entry} />}
+        <SaveButton entry={entry} inBar />
         <IconButton
           icon="share"
           label={t('detail.share')}
@@ -65,7 +76,8 @@ export function EntryPage({ entry, country, read, badge, status, owner }: Props)
           </Loading>
         )}
         {status && <ProblemBreakdown problems={status.problems} />}
-        <RecentNotes {...notes} country={country} />
+        <RecentNotes {...notes} targetId={entry.id} country={country} />
+        <LatestComments targetId={entry.id} thread={thread} />
       </ScreenScroll>
     </Page>
   );

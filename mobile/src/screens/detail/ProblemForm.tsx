@@ -5,7 +5,9 @@ import { NOTE_LIMIT, PROBLEM_TYPES, textLength, type ProblemType } from '@outage
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Choice, Sheet, Stack, TextField, Type, type IconName } from '../../components/ui';
+import { PublicTextField } from '../../components/PublicTextField';
+import { SheetActions } from '../../components/SheetActions';
+import { Choice, Sheet, Stack, Type, type IconName } from '../../components/ui';
 import { useCountry } from '../../hooks/useCountry';
 import { useFiling } from '../../hooks/useReports';
 import { countryInSentence } from '../../i18n/countryName';
@@ -33,12 +35,11 @@ export function ProblemForm({ entry, country, onClose }: Props): ReactElement {
   const abroad = useCountry() !== country;
   const [attempted, setAttempted] = useState(false);
   const [typing, setTyping] = useState(false);
-  const length = textLength(note);
-  const excess = length - NOTE_LIMIT;
 
   function submit(): void {
     setAttempted(true);
-    if (problemType && excess <= 0) filing.submit({ problemType, note }, onClose);
+    if (problemType && textLength(note) <= NOTE_LIMIT)
+      filing.submit({ problemType, note }, onClose);
   }
 
   return (
@@ -64,37 +65,24 @@ export function ProblemForm({ entry, country, onClose }: Props): ReactElement {
           {t('report.pickOne')}
         </Type>
       )}
-      <TextField
-        inSheet
-        multiline
+      <PublicTextField
         label={t('report.note')}
         placeholder={t('report.notePlaceholder')}
-        hint={t('report.noteHint')}
-        error={excess > 0 ? t('report.tooLong', { count: excess }) : undefined}
-        count={t('report.length', { length, limit: NOTE_LIMIT })}
+        limit={NOTE_LIMIT}
         value={note}
         onChangeText={(text) => editDraft(entry.id, { note: text })}
         onFocusChange={setTyping}
       />
-      <Stack row gap={10} style={styles.wrapping}>
-        <Button
-          kind="outlined"
-          label={t('common.cancel')}
-          onPress={onClose}
-          style={styles.action}
-        />
-        <Button
-          label={t('report.submit')}
-          busy={filing.busy}
-          onPress={submit}
-          style={styles.action}
-        />
-      </Stack>
+      <SheetActions
+        label={t('report.submit')}
+        busy={filing.busy}
+        onSubmit={submit}
+        onCancel={onClose}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -3,39 +3,39 @@
 import type { Report } from '@outage/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Loading } from '../../components/Awaiting';
-import { Button, Placeholder, RowCard, Section, Stack, Type } from '../../components/ui';
+import { PublicText } from '../../components/PublicText';
+import { Button, Placeholder, RowCard, Section, Type } from '../../components/ui';
 import type { Read } from '../../domain/reads';
 import { countryInSentence } from '../../i18n/countryName';
-import { formatMoment } from '../../i18n/format';
-import { SPACING } from '../../theme';
+import { useOwnReport } from '../../stores/ownReports';
+import { NoteFlag } from './NoteFlag';
 
 const SHOWN_AT_FIRST = 5;
 
-function Note({ report }: { report: Report }): ReactElement {
+function Note({ report, own }: { report: Report; own: boolean }): ReactElement {
   const { t } = useTranslation();
+  const flag = { icon: 'flag', label: t('flag.note'), sheet: <NoteFlag id={report.id} /> } as const;
   return (
-    <Stack gap={2} style={styles.note}>
-      <Stack spread>
-        <Type variant="strong">{t(`problem.${report.problemType}`)}</Type>
-        <Type variant="micro" tone="quietInk">
-          {formatMoment(report.createdAt)}
-        </Type>
-      </Stack>
-      <Type tone="softInk">{report.note}</Type>
-    </Stack>
+    <PublicText
+      title={t(`problem.${report.problemType}`)}
+      createdAt={report.createdAt}
+      text={report.note ?? ''}
+      action={own ? undefined : flag}
+    />
   );
 }
 
 interface Props {
   read: Read;
   notes?: Report[];
+  targetId: string;
   country: string;
 }
 
-export function RecentNotes({ read, notes, country }: Props): ReactElement {
+export function RecentNotes({ read, notes, targetId, country }: Props): ReactElement {
   const { t } = useTranslation();
+  const own = useOwnReport(targetId);
   const [expanded, setExpanded] = useState(false);
   const shown = (expanded ? notes : notes?.slice(0, SHOWN_AT_FIRST)) ?? [];
   const hidden = (notes?.length ?? 0) - shown.length;
@@ -53,7 +53,7 @@ export function RecentNotes({ read, notes, country }: Props): ReactElement {
       {shown.length > 0 && (
         <RowCard>
           {shown.map((report) => (
-            <Note key={report.id} report={report} />
+            <Note key={report.id} report={report} own={report.id === own?.id} />
           ))}
         </RowCard>
       )}
@@ -68,7 +68,3 @@ export function RecentNotes({ read, notes, country }: Props): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingVertical: SPACING.row },
-});

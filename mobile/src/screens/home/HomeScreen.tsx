@@ -1,14 +1,16 @@
-/** Home: search first, then the country's picks and what is being reported now. */
+/** Home: search first, then the saved entries or the country's picks, and what is being reported now. */
 
 import type { ReactElement } from 'react';
 import { Awaiting } from '../../components/Awaiting';
 import { Page } from '../../components/Page';
 import { ScreenScroll } from '../../components/ui';
 import { useHome, useSearch } from '../../hooks/useCatalog';
+import { useHomeSaves } from '../../hooks/useHomeSaves';
 import { usePull } from '../../hooks/usePull';
 import { useSearchText } from '../../hooks/useSearchText';
+import { FirstList } from './FirstList';
 import { HomeHeader } from './HomeHeader';
-import { Picks } from './Picks';
+import { HouseAd } from './HouseAd';
 import { SearchCard } from './SearchCard';
 import { SearchMatches } from './SearchMatches';
 import { Trending } from './Trending';
@@ -18,7 +20,8 @@ export function HomeScreen(): ReactElement {
   const search = useSearchText();
   const matches = useSearch(search.term);
   const searching = search.term !== '';
-  const reads = [searching ? matches : home];
+  const saves = useHomeSaves(home);
+  const reads = searching ? [matches] : [home, ...saves.reads];
   const pull = usePull(reads);
 
   return (
@@ -27,11 +30,12 @@ export function HomeScreen(): ReactElement {
         <HomeHeader home={home} pull={pull} />
         <SearchCard search={search} busy={matches.busy} />
         {searching && <SearchMatches matches={matches} term={search.term} />}
-        {!searching && !home.reply && <Awaiting reads={reads} rows={5} />}
+        {!searching && !home.reply && <Awaiting reads={[home]} rows={5} />}
         {!searching && home.reply && (
           <>
-            <Picks home={home.reply} />
+            <FirstList home={home.reply} saves={saves} />
             <Trending home={home.reply} />
+            <HouseAd />
           </>
         )}
       </ScreenScroll>

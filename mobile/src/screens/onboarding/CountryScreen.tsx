@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { BackRow } from '../../components/BackRow';
 import { Page } from '../../components/Page';
 import { ScreenHeader } from '../../components/ui';
+import { changeCountry } from '../../hooks/profileSync';
 import type { StackProps } from '../../navigation/routes';
-import { chooseCountry, usePreferences } from '../../stores/preferences';
+import { usePreferences } from '../../stores/preferences';
 import { CountryPicker } from './CountryPicker';
 
 export function CountryScreen({ navigation }: StackProps<'Country'>): ReactElement {
@@ -14,7 +15,7 @@ export function CountryScreen({ navigation }: StackProps<'Country'>): ReactEleme
   const current = usePreferences(({ country }) => country);
 
   function pick(code: string): void {
-    chooseCountry(code);
+    changeCountry(code);
     navigation.goBack();
   }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LogoTile } from '../../components/LogoTile';
+import { SaveButton } from '../../components/SaveButton';
 import { StateBadge } from '../../components/StateBadge';
 import { Button, Card, Stack, Type } from '../../components/ui';
 import { readingOf } from '../../domain/freshness';
@@ -22,12 +23,13 @@ interface Props {
 export function GuideCard({ pick, stamp, country }: Props): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
+  const stacked = textScale > 1.1;
   const open = useOpenEntry(country);
   const { state } = useBadge(pick.id, country, readingOf(pick, stamp));
   return (
     <Card role="group" aria-label={pick.name} style={styles.card}>
       <Stack spread>
-        <Stack row gap={SPACING.row} style={[styles.entry, { flexBasis: 160 * textScale }]}>
+        <Stack row gap={SPACING.row} style={[styles.entry, { flexBasis: 140 * textScale }]}>
           <LogoTile entry={pick} size={48} />
           <Stack fill gap={4} style={styles.names}>
             <Type variant="micro" tone="quietInk">
@@ -39,20 +41,24 @@ export function GuideCard({ pick, stamp, country }: Props): ReactElement {
             <StateBadge state={state} />
           </Stack>
         </Stack>
-        <Button
-          compact
-          kind="outlined"
-          label={t('guide.open')}
-          spokenLabel={t('guide.openEntry', { name: pick.name })}
-          onPress={() => open(pick)}
-        />
+        <Stack gap={0} row={stacked} style={stacked && styles.below}>
+          <SaveButton entry={pick} />
+          <Button
+            compact
+            kind="outlined"
+            label={t('guide.open')}
+            spokenLabel={t('guide.openEntry', { name: pick.name })}
+            onPress={() => open(pick)}
+          />
+        </Stack>
       </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14 },
+  card: { paddingHorizontal: 14, paddingVertical: 10 },
   entry: { flexGrow: 1, flexShrink: 1 },
+  below: { flexWrap: 'wrap', columnGap: 8 },
   names: { alignItems: 'flex-start' },
 });

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { ScreenHeader, Stack, Type } from '../../components/ui';
+import { changeCountry } from '../../hooks/profileSync';
 import { useHome } from '../../hooks/useCatalog';
 import { DEVICE_REGION } from '../../hooks/useCountry';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { chooseCountry } from '../../stores/preferences';
 import { CountryPicker } from './CountryPicker';
 
 export function WelcomeScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function WelcomeScreen(): ReactElement {
   useHome();
 
   function pick(code: string): void {
-    chooseCountry(code);
+    changeCountry(code);
     navigation.navigate('Guide');
   }
 

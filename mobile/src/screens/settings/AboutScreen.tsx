@@ -1,4 +1,4 @@
-/** About: what the indicators mean and do not mean, privacy, and where the catalog comes from. */
+/** About: what the indicators mean and do not mean, the terms, privacy, and where the catalog comes from. */
 
 import type { About } from '@outage/contract';
 import { STATES } from '@outage/contract/rules';
@@ -69,8 +69,12 @@ export function AboutScreen(): ReactElement {
             ))}
           </RowCard>
         </Section>
+        <Section label={t('about.terms')}>
+          <Type tone="softInk">{t('about.termsText')}</Type>
+        </Section>
         <Section label={t('about.privacy')}>
           <Type tone="softInk">{t('about.privacyText')}</Type>
+          <Type tone="softInk">{t('about.accountPrivacyText')}</Type>
         </Section>
         {about.reply && <ServerFacts about={about.reply.body} />}
       </ScreenScroll>

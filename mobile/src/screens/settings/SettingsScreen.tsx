@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import app from '../../../app.json';
 import { Page } from '../../components/Page';
 import {
+  Button,
   Icon,
   ListRow,
   RowCard,
@@ -15,20 +16,27 @@ import {
   Select,
   Type,
 } from '../../components/ui';
+import { changeAppearance } from '../../hooks/profileSync';
+import { useEntitlement, useProfile, useSignedIn } from '../../hooks/useAccount';
 import { useCountry } from '../../hooks/useCountry';
 import { countryName } from '../../i18n/countryName';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { chooseAppearance, usePreferences } from '../../stores/preferences';
+import { usePreferences } from '../../stores/preferences';
+import { AccountRows } from './AccountRows';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const country = useCountry();
   const appearance = usePreferences((preferences) => preferences.appearance);
+  const signedIn = useSignedIn();
+  const profile = useProfile();
+  const entitlement = useEntitlement();
   return (
-    <Page>
+    <Page reads={[profile, entitlement]}>
       <ScreenScroll>
         <ScreenHeader label={t('app.name')} heading={t('tabs.Settings')} />
+        <AccountRows profile={profile.reply?.body} plan={entitlement.reply?.body.plan} />
         <Section label={t('settings.general')}>
           <RowCard>
             <ListRow
@@ -49,7 +57,7 @@ export function SettingsScreen(): ReactElement {
                     label: t(`settings.appearances.${value}`),
                   }))}
                   value={appearance}
-                  onChange={chooseAppearance}
+                  onChange={changeAppearance}
                 />
               }
             />
@@ -65,6 +73,14 @@ export function SettingsScreen(): ReactElement {
             />
           </RowCard>
         </Section>
+        {signedIn && (
+          <Button
+            compact
+            kind="danger"
+            label={t('deletion.heading')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
         <Type variant="micro" tone="quietInk">
           {t('settings.version', { version: app.expo.version })}
         </Type>

@@ -1,0 +1,50 @@
+/** Notification Preferences: the master switch with its permission, and each service's toggle. */
+
+import type { AlertPref, List } from '@outage/contract';
+import type { Read } from '../domain/reads';
+import { i18n } from '../i18n';
+import { alertsApi } from '../services/alertsApi';
+import { requireNetwork } from '../services/http';
+import { push } from '../services/push';
+import { rereadReplies } from '../services/queryClient';
+import { usePermission } from '../stores/pushState';
+import { changeProfile, describeDevice } from './profileSync';
+import { toastProblem } from './toasts';
+import { usePersonalRead } from './useAccount';
+import { useCountry } from './useCountry';
+import { useWrite, type Write } from './useWrite';
+
+export { emitTestMessage } from '../services/push';
+
+export function useAlertToggles(): Read<List<AlertPref>> {
+  return usePersonalRead(alertsApi.toggles());
+}
+
+export function useAlertToggle(serviceId: string): Write<boolean> {
+  return useWrite(
+    async (enabled: boolean) => {
+      await alertsApi.toggle(serviceId, enabled);
+      await rereadReplies(/^\/alerts/);
+    },
+    { limit: 'alerts' },
+  );
+}
+
+/** Switching on asks for permission first, and without it changes nothing. */
+export function useMasterSwitch(): Write<boolean> {
+  const countryCode = useCountry();
+  return useWrite(async (on: boolean) => {
+    if (!on) return changeProfile({ masterAlerts: false });
+    requireNetwork();
+    const permission = await push.requestPermission();
+    usePermission.setState({ permission });
+    if (permission !== 'granted') return;
+    await changeProfile({ masterAlerts: true, countryCode, pushToken: await push.getToken() });
+  });
+}
+
+export async function openSystemSettings(): Promise<void> {
+  await push.openSystemSettings().catch(() => toastProblem(i18n.t('alerts.cannotOpenSettings')));
+  // On a phone, the return to the foreground does this again.
+  await describeDevice().catch(() => undefined);
+}

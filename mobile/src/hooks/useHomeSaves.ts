@@ -1,0 +1,25 @@
+/** The saved entries that Home lists, and their order. */
+
+import type { EntryRow, Home } from '@outage/contract';
+import { worstFirst } from '../domain/freshness';
+import type { Read, Stamped } from '../domain/reads';
+import { readingKey, useReadings } from '../stores/readings';
+import { useSignedIn } from './useAccount';
+import { useCountry } from './useCountry';
+import { useAccountSaves, useDeviceSaves, type SavedRows } from './useSaved';
+
+/** A guest's take their states from Home's reply, and only the rest are asked for, after it. */
+export function useHomeSaves({ reply }: Read<Home>): SavedRows {
+  const signedIn = useSignedIn();
+  const onHome =
+    reply && [...reply.body.picks, ...reply.body.trending].map((item) => ({ item, stamp: reply }));
+  const account = useAccountSaves();
+  const device = useDeviceSaves(onHome, !signedIn && reply !== undefined);
+  return signedIn ? account : device;
+}
+
+export function useWorstFirst(rows: Stamped<EntryRow>[]): Stamped<EntryRow>[] {
+  const country = useCountry();
+  const newest = useReadings();
+  return worstFirst(rows, ({ id }) => newest[readingKey(id, country)]);
+}

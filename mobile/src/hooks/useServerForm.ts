@@ -1,0 +1,52 @@
+/** A form that is sent to the server. A refusal appears at its field, any other failure as a toast. */
+
+import type { ErrorCode } from '@outage/contract/rules';
+import { useForm, type Control, type DefaultValues, type Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { RequestFailure } from '../domain/reads';
+import { toastFailure } from './toasts';
+
+type Texts = Record<string, string>;
+
+interface Options<Values extends Texts> {
+  defaultValues: DefaultValues<Values>;
+  send: (values: Values) => Promise<void>;
+  refusals: Partial<Record<ErrorCode, [field: Path<Values> | 'root', message: string]>>;
+}
+
+interface ServerForm<Values extends Texts> {
+  control: Control<Values>;
+  submit: () => void;
+  busy: boolean;
+  /** A refusal that is about no field. */
+  refusal: string | undefined;
+  focus: (field: Path<Values>) => void;
+  clearErrors: () => void;
+}
+
+export function useServerForm<Values extends Texts>(options: Options<Values>): ServerForm<Values> {
+  const { defaultValues, send, refusals } = options;
+  const form = useForm<Values>({ defaultValues });
+  const { isSubmitting, errors } = form.formState;
+
+  async function attempt(values: Values): Promise<void> {
+    try {
+      await send(values);
+      Keyboard.dismiss();
+    } catch (failure) {
+      if (!(failure instanceof RequestFailure)) throw failure;
+      const refusal = failure.code && refusals[failure.code];
+      if (refusal) form.setError(refusal[0], { message: refusal[1] }, { shouldFocus: true });
+      else toastFailure(failure);
+    }
+  }
+
+  return {
+    control: form.control,
+    submit: () => void (isSubmitting || form.handleSubmit(attempt)()),
+    busy: isSubmitting,
+    refusal: errors.root?.message,
+    focus: (field) => form.setFocus(field),
+    clearErrors: () => form.clearErrors(),
+  };
+}

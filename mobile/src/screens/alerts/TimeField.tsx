@@ -1,0 +1,48 @@
+/** A time of day in the phone's own picker: a compact one on iOS, a dialog on Android. */
+
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '../../components/ui';
+import { dateAt, timeAt } from '../../domain/timeOfDay';
+import { formatTimeOfDay, TWELVE_HOURS } from '../../i18n/format';
+import { useTheme } from '../../theme';
+
+export interface TimeFieldProps {
+  label: string;
+  /** `HH:mm`. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const picker = {
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: dateAt(value),
+    onValueChange: (_event: unknown, picked: Date) => onChange(timeAt(picked)),
+  } as const;
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...picker}
+        accessibilityLabel={label}
+        display="compact"
+        themeVariant={scheme}
+        accentColor={colors.accent}
+      />
+    );
+  }
+  const shown = formatTimeOfDay(picker.value);
+  return (
+    <Button
+      compact
+      kind="outlined"
+      label={shown}
+      spokenLabel={`${label} ${shown}`}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: !TWELVE_HOURS })}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+/** A saved entry. A swipe to the left removes it, and so does the button at its end. */
+
+import type { EntryRow } from '@outage/contract';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { EntryItem } from '../../components/EntryItem';
+import { Icon, Stack, Touch, Type } from '../../components/ui';
+import type { Stamped } from '../../domain/reads';
+import { useRemove, type Shelf } from '../../hooks/useSaving';
+import { SPACING, useTheme } from '../../theme';
+
+function Underside(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.underside}>
+      <Type variant="strong" tone="bad">
+        {t('myServices.remove')}
+      </Type>
+    </View>
+  );
+}
+
+export function SavedRow({
+  item,
+  stamp,
+  shelf,
+}: Stamped<EntryRow> & { shelf: Shelf }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
+  const removal = useRemove(item, shelf);
+
+  function remove(): void {
+    if (!removal.isPending)
+      removal.mutate(undefined, { onSettled: () => swipeable.current?.close() });
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={80}
+      overshootRight={false}
+      renderRightActions={() => <Underside />}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpen={remove}
+    >
+      {/* In a browser, the end of a swipe would also press the row. */}
+      <Stack row gap={0} style={[{ backgroundColor: colors.panel }, swiping && styles.untouchable]}>
+        <Stack fill>
+          <EntryItem row={item} stamp={stamp} />
+        </Stack>
+        <Touch
+          aria-label={t('myServices.removeEntry', { name: item.name })}
+          aria-busy={removal.isPending}
+          onPress={remove}
+          style={styles.remove}
+        >
+          <Icon name="trash" size={16} tone="quietInk" />
+        </Touch>
+      </Stack>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  underside: { justifyContent: 'center', paddingHorizontal: SPACING.margin },
+  untouchable: { pointerEvents: 'none' },
+  remove: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,4 @@
+/** Chooses the push service. A real one plugs in here. */
+
+export { emitTestMessage, localPush as push } from './localPush';
+export type * from './PushService';

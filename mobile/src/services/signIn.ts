@@ -1,0 +1,31 @@
+/** This device's sign-in. Where the secure store fails, it lasts until the app closes. */
+
+import { create } from 'zustand';
+import { readToken, writeToken } from './tokenVault';
+
+interface SignIn {
+  token: string | null;
+  /** The server ended it, and not the user. */
+  expired: boolean;
+}
+
+export const useSignIn = create<SignIn>(() => ({ token: null, expired: false }));
+
+export function currentToken(): string | null {
+  return useSignIn.getState().token;
+}
+
+export function changeToken(token: string | null, { expired = false } = {}): void {
+  useSignIn.setState({ token, expired });
+  writeToken(token).catch(() => undefined);
+}
+
+/** The secure store can throw after a reinstall. The app then starts as a guest. */
+export async function restoreToken(): Promise<void> {
+  useSignIn.setState({ token: await readToken().catch(() => null), expired: false });
+}
+
+/** Whether the reply to this address belongs to one account. */
+export function isPersonal(url = ''): boolean {
+  return /^\/(profile|entitlement|saved|alerts|blocks)\b/.test(url);
+}

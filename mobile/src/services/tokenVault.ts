@@ -1,0 +1,13 @@
+/** Keeps the token in the phone's secure store. */
+
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+const KEY = 'token';
+
+export function readToken(): Promise<string | null> {
+  return getItemAsync(KEY);
+}
+
+export function writeToken(token: string | null): Promise<void> {
+  return token === null ? deleteItemAsync(KEY) : setItemAsync(KEY, token);
+}
