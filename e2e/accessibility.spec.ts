@@ -1,11 +1,8 @@
 /** Every guest screen under axe and at awkward sizes, and the report by keyboard alone. */
 
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
-import type { TestServer } from './support/backend';
-import { doubleTextSize, expectNoAxeViolation, expectSoundLayout } from './support/audit';
 import { expect, testWithFailures as test } from './support/fixtures';
-import type { Guest } from './support/Guest';
+import { auditTour, type Tour } from './support/tour';
 
 const { services } = JSON.parse(
   readFileSync(new URL('../dist/catalog.json', import.meta.url), 'utf8'),
@@ -14,16 +11,8 @@ const LONGEST_NAME = (services as { name: string }[])
   .map(({ name }) => name)
   .reduce((longest, name) => (name.length > longest.length ? name : longest));
 
-async function visitEveryScreen(
-  guest: Guest,
-  { api }: TestServer,
-  check: (page: Page, screen: string) => Promise<void>,
-) {
+async function visitEveryScreen({ user: guest, server: { api }, look }: Tour) {
   const { page } = guest;
-  const look = async (screen: string, sign = guest.heading(screen)) => {
-    await expect(sign).toBeVisible();
-    await check(page, screen);
-  };
   const note = 'Unbreakable'.repeat(12);
   await api.reportMany(await api.idOf('reddit'), 25, { countryCode: 'CA', note });
   const elevated = await api.idOf('twitch');
@@ -65,33 +54,7 @@ async function visitEveryScreen(
   await look('Offline', guest.alert('Last updated'));
 }
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds nothing on any screen in the ${colorScheme} theme`, async ({
-    guest,
-    page,
-    server,
-  }) => {
-    test.slow();
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await visitEveryScreen(guest, server, expectNoAxeViolation);
-  });
-}
-
-for (const percent of [100, 200]) {
-  test(`nothing clips and every target is 44 points at 320 wide with ${percent}% text`, async ({
-    guest,
-    page,
-    server,
-  }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    if (percent === 200) await doubleTextSize(page);
-    await visitEveryScreen(guest, server, expectSoundLayout);
-    await expect(guest.button('Retry').getByText('Retry')).toHaveCSS(
-      'font-size',
-      `${(14 * percent) / 100}px`,
-    );
-  });
-}
+auditTour('guest', visitEveryScreen);
 
 test('a report can be filed by keyboard alone, and the focus comes back', async ({
   guest,

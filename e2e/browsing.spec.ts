@@ -190,7 +190,7 @@ test('one request draws each of Home, Explore and the top of Detail, within the 
   await guest.goToTab('Explore');
   await guest.row('Netflix').click();
   await expect(guest.chart).toBeVisible();
-  expect(requests.filter((request) => !request.includes('withNote'))).toEqual([
+  expect(requests.filter((request) => !request.includes('/targets/'))).toEqual([
     'GET /home?country=DE',
     'GET /services?country=DE',
     'GET /services/netflix?country=DE',

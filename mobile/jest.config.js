@@ -16,8 +16,10 @@ const project = (platform) => ({
   moduleNameMapper: {
     // Node's build reaches a real server, where the browser's would meet a mocked XMLHttpRequest.
     '^axios$': require.resolve('axios'),
-    // Its source, which is what Metro bundles.
+    // Their sources, which are what Metro bundles.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

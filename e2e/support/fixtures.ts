@@ -3,9 +3,11 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter. */
 
 import { MINUTE, WINDOW_MINUTES } from '@outage/contract/rules';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
+import { Account } from './Account';
 import { startTestServer, TestClock, type TestServer } from './backend';
 import { Guest } from './Guest';
+import { Member } from './Member';
 
 export const API = '**/api/v1/**';
 
@@ -19,8 +21,26 @@ export function clockAtStartOfBar() {
   return clock;
 }
 
+function watchForFaults(page: Page, expectedErrors: RegExp | null) {
+  const faults: string[] = [];
+  const note = (text: string) => expectedErrors?.test(text) || faults.push(text);
+  page.on('console', (message) => message.type() === 'error' && note(message.text()));
+  page.on('pageerror', (error) => note(String(error)));
+  page.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
+  });
+  return faults;
+}
+
 interface Fixtures {
   guest: Guest;
+  /** The guest's device, for a test that goes on to an account. */
+  user: Member;
+  /** Another browser context, which shares nothing with the first but the server. */
+  secondDevice: Member;
+  /** A new account on the shared server. No device is signed in to it yet. */
+  account: Account;
   /** Console errors that the test provokes on purpose. */
   expectedErrors: RegExp | null;
   /** For a test that moves the clock or stops the server. */
@@ -53,17 +73,23 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   expectedErrors: [null, { option: true }],
 
   async guest({ page, expectedErrors }, use) {
-    const faults: string[] = [];
-    const note = (text: string) => expectedErrors?.test(text) || faults.push(text);
-    page.on('console', (message) => message.type() === 'error' && note(message.text()));
-    page.on('pageerror', (error) => note(String(error)));
-    page.on('request', (request) => {
-      const { protocol, hostname } = new URL(request.url());
-      if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
-    });
+    const faults = watchForFaults(page, expectedErrors);
     await use(new Guest(page));
     expect(faults).toEqual([]);
   },
+
+  user: ({ guest }, use) => use(new Member(guest.page)),
+
+  async secondDevice({ browser, expectedErrors }, use) {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    const faults = watchForFaults(page, expectedErrors);
+    await use(new Member(page));
+    await context.close();
+    expect(faults).toEqual([]);
+  },
+
+  account: async ({ server }, use) => use(await Account.create(server)),
 });
 
 /** For tests in which requests fail or are refused. */

@@ -1,32 +1,18 @@
 /** The guest's journey through the whole app, against the real backend. */
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
-import { App } from '../App';
+import { AccessibilityInfo, Platform, Share } from 'react-native';
 import { catalogApi } from '../src/services/catalogApi';
 import { send } from '../src/services/http';
-import { queryClient } from '../src/services/queryClient';
 import { randomId } from '../src/services/randomId';
 import { reportsApi } from '../src/services/reportsApi';
-import { restoreStores } from '../src/stores/storedState';
-
-configure({ asyncUtilTimeout: 30_000 });
+import { launch, press, setConnected, type } from './user';
 
 // The two platforms run at once on one backend, so each reports on its own services.
 const [SERVICE, BUSY_SLUG] =
   Platform.OS === 'ios' ? ['WhatsApp', 'discord'] : ['Netflix', 'reddit'];
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name }))[0]!);
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function report(problem: string, note = '') {
   await press('Report a problem');
@@ -34,24 +20,6 @@ async function report(problem: string, note = '') {
   await type('Note · Optional', note);
   await press('Submit');
 }
-
-async function setConnected(isConnected: boolean) {
-  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
-  await act(async () => listener({ isConnected } as never));
-}
-
-function launch(link: string | null = null) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
-  render(<App />);
-}
-
-beforeEach(async () => {
-  onlineManager.setOnline(true);
-  await AsyncStorage.clear();
-  await restoreStores();
-});
-
-afterEach(() => queryClient.clear());
 
 test('1, 5 and 11: a guest picks a country, reports a problem, is throttled, and goes offline', async () => {
   launch();
@@ -114,7 +82,7 @@ test('7: Explore checks an unlisted domain, whose page has no Alerts button', as
   await press('Settings', 'tab');
   await screen.findByText('Austria');
   await press('My Services', 'tab');
-  await screen.findByText('Nothing saved');
+  await screen.findByText('Take them with you');
 
   await press('Explore', 'tab');
   await screen.findByLabelText('Search services');

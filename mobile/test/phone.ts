@@ -28,7 +28,27 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'AT' }],
-  getCalendars: () => [{ uses24hourClock: true }],
+  getCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Vienna' }],
 }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+  return {
+    getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItemAsync: async (key: string, value: string) => items.set(key, value),
+    deleteItemAsync: async (key: string) => items.delete(key),
+  };
+});
 // The test renderer has no native views, and the sheet warns at each render without a handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Android's pickers are dialogs, which the library looks up as it loads.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+}

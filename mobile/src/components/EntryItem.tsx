@@ -23,9 +23,12 @@ interface Props {
   stamp: Stamp;
   /** In place of the category. */
   meta?: string;
+  /** Ignores presses. */
+  locked?: boolean;
 }
 
-export const EntryItem = memo(function EntryItem({ row, stamp, meta }: Props): ReactElement {
+export const EntryItem = memo(function EntryItem(props: Props): ReactElement {
+  const { row, stamp, meta, locked } = props;
   const { t } = useTranslation();
   const country = useCountry();
   const open = useOpenEntry(country);
@@ -38,7 +41,7 @@ export const EntryItem = memo(function EntryItem({ row, stamp, meta }: Props): R
       leading={<LogoTile entry={row} />}
       trailing={<StateBadge state={state} />}
       spokenLabel={[row.name, below, t(`state.${state}`)].join(', ')}
-      onPress={() => open(row)}
+      onPress={() => locked || open(row)}
     />
   );
 });

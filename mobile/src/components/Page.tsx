@@ -1,10 +1,11 @@
 /** A screen of this app: the frame, its sheet, the demo label, and the banners. */
 
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Read } from '../domain/reads';
+import { hideToast } from '../hooks/toasts';
 import { useInstall } from '../stores/install';
 import { useTheme } from '../theme';
 import { PushNotice } from './PushNotice';
@@ -23,9 +24,17 @@ export function Page({ reads = [], children, footer, sheet }: Props): ReactEleme
   const demo = useInstall((install) => install.demo);
   const inFront = useIsFocused();
   const [opened, setOpened] = useState<ReactNode>(null);
+  const shown = inFront && (sheet ?? opened);
+  const hasSheet = Boolean(shown);
+
+  // A toast from before would lie over the sheet's buttons.
+  useEffect(() => {
+    if (hasSheet) hideToast();
+  }, [hasSheet]);
+
   return (
     <SheetSlot value={setOpened}>
-      <Screen behind={!inFront} footer={footer} sheet={inFront && (sheet ?? opened)}>
+      <Screen behind={!inFront} footer={footer} sheet={shown}>
         {demo && (
           <View style={[styles.demo, { backgroundColor: colors.accentWash }]}>
             <Type variant="tab" tone="accent">

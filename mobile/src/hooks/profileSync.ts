@@ -3,6 +3,7 @@
 import type { Profile, ProfileChange } from '@outage/contract';
 import type { Appearance } from '@outage/contract/rules';
 import { getCalendars } from 'expo-localization';
+import type { RequestFailure } from '../domain/reads';
 import { i18n } from '../i18n';
 import { accountApi } from '../services/accountApi';
 import { push } from '../services/push';
@@ -31,7 +32,12 @@ export function changeProfile(change: ProfileChange): Promise<void> {
 export async function describeDevice(): Promise<void> {
   const pushToken = await push.getToken().catch(() => null);
   noteAllowed(pushToken !== null);
-  await changeProfile({ pushToken, timeZone: getCalendars()[0].timeZone ?? undefined });
+  const timeZone = getCalendars()[0].timeZone ?? undefined;
+  await changeProfile({ pushToken, timeZone }).catch((failure: RequestFailure) => {
+    if (failure.code !== 'invalid_request') throw failure;
+    // A zone that the server does not know must not hold the token back.
+    return changeProfile({ pushToken });
+  });
 
   // A new account starts with what was chosen on the device.
   if (heldReply(accountApi.profile())?.body.countryCode === null) {

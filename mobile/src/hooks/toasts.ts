@@ -1,7 +1,7 @@
 /** Raises toasts, and words the failure of any write. */
 
 import Toast from 'react-native-toast-message';
-import type { RequestFailure } from '../domain/reads';
+import { RequestFailure } from '../domain/reads';
 import { i18n } from '../i18n';
 import { formatMoment } from '../i18n/format';
 
@@ -12,6 +12,10 @@ export function toastSuccess(title: string): void {
 /** At the top, where it leaves an open sheet and the keyboard clear. */
 export function toastProblem(title: string, text?: string): void {
   Toast.show({ type: 'notice', position: 'top', props: { icon: 'alert', title, text } });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function toastThrottle({ code, retryAt }: RequestFailure): void {
@@ -34,7 +38,8 @@ const WORDED = [
 ] as const;
 
 /** `reassurance` says what became of the user's input. */
-export function toastFailure(failure: RequestFailure, reassurance = ''): void {
+export function toastFailure(failure: unknown, reassurance = ''): void {
+  if (!(failure instanceof RequestFailure)) return toastProblem(i18n.t('failure.device'));
   if (failure.kind === 'throttled') return toastThrottle(failure);
   const code = WORDED.find((worded) => worded === failure.code);
   if (code) return toastProblem(i18n.t(`failure.codes.${code}`), reassurance || undefined);

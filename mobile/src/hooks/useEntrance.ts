@@ -28,8 +28,7 @@ export async function enter(
     if (save) await addSave(save);
     return next === 'Alerts' ? next : undefined;
   } catch (failure) {
-    if (!(failure instanceof RequestFailure)) throw failure;
-    if (failure.code === 'plan_limit') return 'Plans';
+    if (failure instanceof RequestFailure && failure.code === 'plan_limit') return 'Plans';
     toastFailure(failure, i18n.t('account.savesNotSent'));
     return undefined;
   }

@@ -34,8 +34,7 @@ export function useServerForm<Values extends Texts>(options: Options<Values>): S
       await send(values);
       Keyboard.dismiss();
     } catch (failure) {
-      if (!(failure instanceof RequestFailure)) throw failure;
-      const refusal = failure.code && refusals[failure.code];
+      const refusal = failure instanceof RequestFailure && failure.code && refusals[failure.code];
       if (refusal) form.setError(refusal[0], { message: refusal[1] }, { shouldFocus: true });
       else toastFailure(failure);
     }

@@ -30,6 +30,7 @@ export function SavedRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the end of a swipe also presses whatever it began on.
   const [swiping, setSwiping] = useState(false);
   const removal = useRemove(item, shelf);
 
@@ -46,17 +47,16 @@ export function SavedRow({
       renderRightActions={() => <Underside />}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
       onSwipeableClose={() => setSwiping(false)}
-      onSwipeableOpen={remove}
+      onSwipeableWillOpen={remove}
     >
-      {/* In a browser, the end of a swipe would also press the row. */}
-      <Stack row gap={0} style={[{ backgroundColor: colors.panel }, swiping && styles.untouchable]}>
+      <Stack row gap={0} style={{ backgroundColor: colors.panel }}>
         <Stack fill>
-          <EntryItem row={item} stamp={stamp} />
+          <EntryItem row={item} stamp={stamp} locked={swiping} />
         </Stack>
         <Touch
           aria-label={t('myServices.removeEntry', { name: item.name })}
           aria-busy={removal.isPending}
-          onPress={remove}
+          onPress={() => swiping || remove()}
           style={styles.remove}
         >
           <Icon name="trash" size={16} tone="quietInk" />
@@ -68,6 +68,5 @@ export function SavedRow({
 
 const styles = StyleSheet.create({
   underside: { justifyContent: 'center', paddingHorizontal: SPACING.margin },
-  untouchable: { pointerEvents: 'none' },
   remove: { alignItems: 'flex-end' },
 });
