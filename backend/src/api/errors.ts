@@ -1,12 +1,16 @@
 /** Every failure becomes `{code, message}` here. */
 
-import { ERROR_STATUS, SECOND, type ErrorReply } from '@outage/contract';
+import { ERROR_STATUS, SECOND, type ErrorCode, type ErrorReply } from '@outage/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Backend } from '../backend';
 import { Refusal } from '../support/errors';
 
 export const BODY_LIMIT = 16 * 1024;
+
+/** A client that ignores Retry-After asks again at once, and its refusals would fill the event loop. */
+const CROWD_REFUSALS = new Set<ErrorCode>(['too_many_attempts', 'unavailable']);
+const CROWD_PAUSE = 100;
 
 type ErrorHandler = (
   error: FastifyError | Refusal,
@@ -42,6 +46,8 @@ export function errorHandler({ clock, log }: Backend): ErrorHandler {
       body.retryAt = new Date(clock.now() + retryAfterMs).toISOString();
       reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));
     }
-    reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store').send(body);
+    reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store');
+    if (CROWD_REFUSALS.has(code)) setTimeout(() => void reply.send(body), CROWD_PAUSE);
+    else reply.send(body);
   };
 }

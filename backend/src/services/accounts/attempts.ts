@@ -44,24 +44,14 @@ export class Attempts {
   /** Counts the attempt before `work` runs, so that the limit holds for concurrent requests. */
   async limit<Result>(action: Action, actor: Actor, work: () => Promise<Result>): Promise<Result> {
     const { period, perAccount, perNetwork }: Limit = ATTEMPT_LIMITS[action];
-    const counted: string[] = [];
     // The network comes first, so that one over its limit cannot use up anyone's own.
     for (const [subject, allowed] of [
       [actor.network, perNetwork],
       [actor.email, perAccount],
     ] as const) {
-      if (!subject || !allowed) continue;
-      const subjectHash = this.hash(subject);
-      await this.count(subjectHash, action, allowed, period);
-      counted.push(subjectHash);
+      if (subject && allowed) await this.count(this.hash(subject), action, allowed, period);
     }
-    try {
-      return await work();
-    } catch (error) {
-      const wasShed = error instanceof Refusal && error.code === 'unavailable';
-      if (wasShed) for (const subjectHash of counted) await this.giveBack(subjectHash, action);
-      throw error;
-    }
+    return work();
   }
 
   /** Forgets an account's attempts at one action, or at all of them. */
@@ -95,13 +85,5 @@ export class Attempts {
       .executeTakeFirst();
     const wait = (spent?.expiresAt.getTime() ?? now) - now;
     throw new Refusal('too_many_attempts', 'Too many attempts. Try again later.', wait);
-  }
-
-  private async giveBack(subjectHash: string, action: Action): Promise<void> {
-    await this.db
-      .updateTable('attempts')
-      .set((eb) => ({ used: eb('used', '-', 1) }))
-      .where((eb) => eb.and({ subjectHash, action }))
-      .execute();
   }
 }

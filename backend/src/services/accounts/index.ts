@@ -4,6 +4,7 @@ import type { Credentials, SignedIn } from '@outage/contract';
 import { exclusively } from '../../db/locks';
 import { batched } from '../../support/batcher';
 import { Refusal } from '../../support/errors';
+import type { Attempts } from './attempts';
 import type { AccountNeeds } from './needs';
 import type { Passwords } from './passwords';
 import { identify, openSignIn } from './signIns';
@@ -26,9 +27,12 @@ export function createAccounts(
   { db, clock, attempts }: AccountNeeds,
   passwords: Passwords,
 ): Accounts {
+  const withPassword: Attempts['limit'] = (...call) =>
+    passwords.admit(() => attempts.limit(...call));
+
   return {
     signUp: ({ email, password }, network) =>
-      attempts.limit('signUp', { network }, async () => {
+      withPassword('signUp', { network }, async () => {
         const passwordHash = await passwords.hash(password);
         return db.transaction().execute(async (trx) => {
           const userId = await addUser(trx, { email, passwordHash }, clock.now());
@@ -39,7 +43,7 @@ export function createAccounts(
       }),
 
     signIn: ({ email, password }, network) =>
-      attempts.limit('signIn', { email, network }, async () => {
+      withPassword('signIn', { email, network }, async () => {
         const login = await findLogin(db, email);
         const isRight = await passwords.matches(password, login?.passwordHash);
         if (!login || !isRight) throw wrongCredentials();
@@ -63,7 +67,7 @@ export function createAccounts(
     }),
 
     delete: ({ id, email }, password) =>
-      attempts.limit('deletion', { email }, async () => {
+      withPassword('deletion', { email }, async () => {
         const login = await findLogin(db, email);
         // Not a 401, which would tell the app that its sign-in has ended.
         if (!(await passwords.matches(password, login?.passwordHash))) {

@@ -5,6 +5,8 @@ import pLimit from 'p-limit';
 import { overloaded } from '../../support/errors';
 
 export interface Passwords {
+  /** Wraps all of a request that will hash, so that one past the queue is shed before any query. */
+  admit<Result>(request: () => Promise<Result>): Promise<Result>;
   hash(password: string): Promise<string>;
   /** Takes as long without a stored hash, so that the time does not tell who has an account. */
   matches(password: string, stored: string | null | undefined): Promise<boolean>;
@@ -20,9 +22,9 @@ export const PASSWORD_QUEUE_LIMIT = 32;
 
 export function createPasswords(): Passwords {
   const inTurn = pLimit(AT_ONCE);
+  let admitted = 0;
 
   async function derive(password: string, cost: string, salt: string): Promise<Buffer> {
-    if (inTurn.pendingCount >= PASSWORD_QUEUE_LIMIT) throw overloaded();
     const [N, r, p] = cost.split(':').map(Number);
     const options = { N, r, p, maxmem: MEMORY_LIMIT };
     return inTurn(
@@ -36,6 +38,12 @@ export function createPasswords(): Passwords {
   }
 
   return {
+    async admit(request) {
+      if (admitted >= AT_ONCE + PASSWORD_QUEUE_LIMIT) throw overloaded();
+      admitted++;
+      return request().finally(() => admitted--);
+    },
+
     async hash(password) {
       const salt = randomBytes(16).toString('base64url');
       const key = await derive(password, COST, salt);

@@ -88,7 +88,7 @@ export function createResets(needs: Needs, passwords: Passwords): Resets {
 
     async confirm(token, password, network) {
       const { id, email } = await holderOf(db, token);
-      await attempts.limit('resetConfirm', { email, network }, async () => {
+      const setPassword = async (): Promise<void> => {
         const passwordHash = await passwords.hash(password);
         await db.transaction().execute(async (trx) => {
           await lockUser(trx, id);
@@ -97,7 +97,8 @@ export function createResets(needs: Needs, passwords: Passwords): Resets {
           await replacePassword(trx, id, passwordHash);
           await attempts.forget(trx, email, 'signIn');
         });
-      });
+      };
+      await passwords.admit(() => attempts.limit('resetConfirm', { email, network }, setPassword));
     },
 
     flush: async () => void (await Promise.all(inHand)),
