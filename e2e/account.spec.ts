@@ -3,6 +3,7 @@
 import type { Route } from '@playwright/test';
 import { Account, newEmail } from './support/Account';
 import { expect, testWithFailures as test } from './support/fixtures';
+import { Member } from './support/Member';
 
 test('the form names each mistake at its field, and keeps what was typed', async ({
   user,
@@ -170,29 +171,14 @@ test('country and appearance follow the account to another device', async ({
   await expect(secondDevice.page.locator('body')).toHaveCSS('background-color', 'rgb(10, 10, 10)');
 });
 
-test('offline, saves and comments are blocked, and never sent later', async ({
-  user,
-  page,
-  context,
-  account,
-}) => {
-  await account.save('steam');
-  await user.openAs(account, '/service/chatgpt');
-  await expect(user.text('No comments yet.')).toBeVisible();
-  const requests = user.recordRequests();
-  await context.setOffline(true);
+test('a second tab follows a sign-in and a sign-out', async ({ user, context, account }) => {
+  await user.open('/settings');
+  await expect(user.button('Sign in or create an account')).toBeVisible();
+  const otherTab = new Member(await context.newPage());
+  await otherTab.open();
+  await otherTab.signIn(account.email);
+  await expect(user.text(account.email)).toBeVisible();
 
-  await user.button('Save').click();
-  await expect(user.alert('Nothing was sent')).toContainText("You're offline");
-  await user.comment('Typed on a plane');
-  await expect(user.alert('Your draft is kept')).toContainText("You're offline");
-
-  await context.setOffline(false);
-  await user.button('Cancel').click();
-  await expect(user.alert('Last updated')).toBeHidden();
-  await user.button('Write a comment').click();
-  await expect(user.note).toHaveValue('Typed on a plane');
-  await page.reload();
-  await expect(user.text('No comments yet.')).toBeVisible();
-  expect(requests.filter((request) => /^(PUT|POST)/.test(request))).toEqual([]);
+  await otherTab.button('Sign out').click();
+  await expect(user.button('Sign in or create an account')).toBeVisible();
 });

@@ -124,3 +124,30 @@ test('a swipe removes a save without opening it, and a row that could not be rem
     await expect(page).toHaveURL(/service\/xbox/, { timeout: 3000 });
   }).toPass();
 });
+
+test('offline, saves and comments are blocked, and never sent later', async ({
+  user,
+  page,
+  context,
+  account,
+}) => {
+  await account.save('steam');
+  await user.openAs(account, '/service/chatgpt');
+  await expect(user.text('No comments yet.')).toBeVisible();
+  const requests = user.recordRequests();
+  await context.setOffline(true);
+
+  await user.button('Save').click();
+  await expect(user.alert('Nothing was sent')).toContainText("You're offline");
+  await user.comment('Typed on a plane');
+  await expect(user.alert('Your draft is kept')).toContainText("You're offline");
+
+  await context.setOffline(false);
+  await user.button('Cancel').click();
+  await expect(user.alert('Last updated')).toBeHidden();
+  await user.button('Write a comment').click();
+  await expect(user.note).toHaveValue('Typed on a plane');
+  await page.reload();
+  await expect(user.text('No comments yet.')).toBeVisible();
+  expect(requests.filter((request) => /^(PUT|POST)/.test(request))).toEqual([]);
+});

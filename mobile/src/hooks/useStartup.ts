@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { watchDemoHeader } from '../services/http';
 import { followDevice, forgetReplies, restoreReplies } from '../services/queryClient';
 import { currentToken, isPersonal, restoreToken } from '../services/signIn';
+import { watchToken } from '../services/tokenVault';
 import { noteDemo } from '../stores/install';
 import { restoreStores } from '../stores/storedState';
 import { followSignIn } from './signInChanges';
@@ -18,6 +19,7 @@ export function useStartup(): boolean {
   const [started, setStarted] = useState(false);
   useEffect(() => followDevice(), []);
   useEffect(() => followSignIn(), []);
+  useEffect(() => watchToken(() => void restoreToken()), []);
   useEffect(() => watchDemoHeader(noteDemo), []);
   useEffect(() => {
     void restore().then(() => setStarted(true));

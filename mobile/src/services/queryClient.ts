@@ -76,7 +76,7 @@ export function stopReading<Body>({ url }: Resource<Body>): void {
   void queryClient.cancelQueries({ queryKey: [url] });
 }
 
-/** After a write: reads again what is on screen, and the rest when it next is. */
+/** Gives up the reads under way. What is on screen is read again now, and the rest when it next is. */
 export async function rereadReplies(urls: RegExp): Promise<void> {
   const filters: QueryFilters = { predicate: ({ queryKey }) => urls.test(String(queryKey[0])) };
   await queryClient.cancelQueries(filters);
@@ -108,5 +108,5 @@ export async function forgetReplies(matches: (url: string) => boolean): Promise<
 /** Reads again when the network comes or goes, which also raises and clears the banner. */
 export function followDevice(): () => void {
   watchDevice();
-  return onlineManager.subscribe(() => void queryClient.invalidateQueries());
+  return onlineManager.subscribe(() => void rereadReplies(/./));
 }

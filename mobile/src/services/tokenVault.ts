@@ -11,3 +11,8 @@ export function readToken(): Promise<string | null> {
 export function writeToken(token: string | null): Promise<void> {
   return token === null ? deleteItemAsync(KEY) : setItemAsync(KEY, token);
 }
+
+/** On a phone, nothing else writes it. */
+export function watchToken(_listener: () => void): () => void {
+  return () => undefined;
+}

@@ -26,7 +26,11 @@ export function TwoWaySwitch<Value extends string>(props: OneOf<Value>): ReactEl
             onPress={() => onChange(option.value)}
             style={styles.half}
           >
-            <Type variant="strong" tone={option.value === value ? 'page' : 'softInk'}>
+            <Type
+              variant="strong"
+              tone={option.value === value ? 'page' : 'softInk'}
+              style={styles.label}
+            >
               {option.label}
             </Type>
           </Touch>
@@ -40,5 +44,6 @@ const styles = StyleSheet.create({
   track: { paddingVertical: 0, paddingHorizontal: 4 },
   halves: { flexDirection: 'row' },
   half: { flex: 1, alignItems: 'center', paddingVertical: 6 },
+  label: { textAlign: 'center' },
   thumb: { position: 'absolute', top: 4, bottom: 4, width: '50%', borderRadius: 7 },
 });
