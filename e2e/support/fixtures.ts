@@ -58,13 +58,15 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     { scope: 'worker', timeout: 180_000 },
   ],
 
-  async ownServer({}, use) {
+  async ownServer({ browser }, use) {
     const started: TestServer[] = [];
     await use(async (options) => {
       const server = await startTestServer(options);
       started.push(server);
       return server;
     });
+    // An open page would go on asking, and its connections would keep the server from stopping.
+    await Promise.all(browser.contexts().map((context) => context.close()));
     await Promise.all(started.map((server) => server.stop()));
   },
 
