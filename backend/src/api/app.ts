@@ -14,7 +14,7 @@ import type { Backend } from '../backend';
 import { Refusal } from '../support/errors';
 import { BODY_LIMIT, errorHandler } from './errors';
 import { allowMetro, commonHeaders, guardApi } from './guards';
-import { createHttpServer } from './httpServer';
+import { createHttpServer, trackConnections } from './httpServer';
 import { ReplyCache } from './ReplyCache';
 import { ROUTES } from './routes';
 import { healthRoute } from './routes/server';
@@ -76,6 +76,8 @@ export async function buildApp(backend: Backend): Promise<App> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(onError);
+  const endConnections = trackConnections(app.server);
+  app.addHook('preClose', async () => endConnections());
   acceptJson(app);
   if (backend.local) await allowMetro(app);
 

@@ -1,6 +1,7 @@
 /** The HTTP server under Fastify. It answers from the reply cache before any routing is paid for. */
 
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Socket } from 'node:net';
 import { SECOND } from '@outage/contract';
 import type { ReplyCache } from './ReplyCache';
 
@@ -23,4 +24,26 @@ export function createHttpServer(route: RequestListener, cache: ReplyCache): Ser
     else route(request, response);
   });
   return server.setTimeout(SILENCE_TIMEOUT);
+}
+
+/**
+ * Returns the function to call as the server closes. It ends each connection once that has no request
+ * in hand. Node would wait for those that a browser opens ahead of need, and for each kept alive.
+ */
+export function trackConnections(server: Server): () => void {
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) =>
+    sockets.add(socket.on('close', () => sockets.delete(socket))),
+  );
+
+  return () => {
+    const deadline = performance.now() + TIMEOUTS.requestTimeout;
+    const sweeping = setInterval(() => {
+      server.closeIdleConnections();
+      for (const socket of sockets) {
+        if (socket.bytesRead === 0 || performance.now() > deadline) socket.destroy();
+      }
+      if (sockets.size === 0) clearInterval(sweeping);
+    }, 50);
+  };
 }

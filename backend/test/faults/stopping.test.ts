@@ -1,4 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { spawnServer } from '../support/process';
 import { startTestServer } from '../support/server';
 import { storageForTest } from '../support/sharedServer';
@@ -38,4 +40,16 @@ test('SIGTERM answers the writes in hand, and logs only JSON', async () => {
   expect(exits[0].code).toBe(0);
   const lines = exits[0].stderr.trim().split('\n');
   expect(lines.map((line: string) => JSON.parse(line).msg)).toEqual(['listening', 'stopping']);
+});
+
+test('stopping does not wait for a connection that a browser opened and never used', async () => {
+  const server = await startTestServer();
+  const unused = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+  await once(unused, 'connect');
+  await server.api.get('/health');
+  // With the deadline's clock frozen, only noticing that the connection is unused can end it.
+  const frozen = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+  onTestFinished(() => frozen.mockRestore());
+  await Promise.all([server.stop(), once(unused, 'close')]);
+  expect(unused.bytesRead).toBe(0);
 });
