@@ -97,7 +97,7 @@ test('an account takes ten guesses in 15 minutes, also all at once', async () =>
 
 test("a network's 101st sign-in is refused, whichever account it names", async () => {
   const [from, target] = ['203.0.113.7', newEmail()];
-  await times(100, () => attempt(target, 'wrong', from));
+  for (let round = 0; round < 4; round++) await times(25, () => attempt(target, 'wrong', from));
   expect((await attempt(newEmail(), 'wrong', from)).status).toBe(429);
   expect((await attempt(newEmail(), 'wrong', '203.0.113.8')).status).toBe(401);
 });

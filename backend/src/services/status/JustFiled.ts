@@ -6,6 +6,7 @@
 import type { Status } from '@outage/contract';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../support/clock';
+import { quarterOf } from './bars';
 import { keyOf, type Pair } from './pairs';
 
 /** With the reply cache's second on top, well within the two that a report may take to show. */
@@ -23,8 +24,9 @@ export class JustFiled {
 
   statusOf(pair: Pair): Status | undefined {
     const status = this.statuses.get(keyOf(pair));
-    const age = this.clock.now() - Date.parse(status?.computedAt ?? '');
-    return age >= 0 && age < LIFETIME ? status : undefined;
+    const [then, now] = [Date.parse(status?.computedAt ?? ''), this.clock.now()];
+    const isFresh = now >= then && now < then + LIFETIME && quarterOf(now) === quarterOf(then);
+    return isFresh ? status : undefined;
   }
 
   clear(): void {

@@ -1,12 +1,12 @@
 /** Reads the full status of many pairs in a few queries. */
 
 import { stateAtAge, stateFor, type Status } from '@outage/contract';
-import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/tables';
 import type { Clock } from '../../support/clock';
 import { badgeOf, readSnapshots, type Snapshots } from './badges';
-import { quarterOf, readBars, type Bar } from './bars';
-import { HISTORY_BARS, OPEN_BARS, activityOf, historyOf, type History } from './chart';
+import { quarterOf } from './bars';
+import { activityOf } from './chart';
+import { Histories } from './histories';
 import { JustFiled } from './JustFiled';
 import { distinctPairs, keyOf, type Pair } from './pairs';
 import { readBaselines } from './snapshots';
@@ -20,13 +20,6 @@ export interface StatusSources {
   justFiled: JustFiled;
 }
 
-interface Charted extends Pair {
-  history: History;
-  bars: Bar[];
-}
-
-const HISTORIES_KEPT = 2000;
-
 /** The countries of each target's likely outages, in order. */
 function outagesByTarget({ byPair }: Snapshots, now: number): Map<string, string[]> {
   const outages = new Map<string, string[]>();
@@ -39,34 +32,13 @@ function outagesByTarget({ byPair }: Snapshots, now: number): Map<string, string
 }
 
 function createReader(): StatusReader {
-  const histories = new LRUCache<string, History>({ max: HISTORIES_KEPT });
-
-  async function readCharts(
-    db: Db,
-    pairs: Pair[],
-    quarter: number,
-    revision: number,
-  ): Promise<Charted[]> {
-    const requests = pairs.map(({ targetId, countryCode }) => {
-      const key = `${targetId}${countryCode} ${quarter} ${revision}`;
-      const known = histories.get(key);
-      const firstQuarter = quarter + 1 - (known ? OPEN_BARS : HISTORY_BARS);
-      return { targetId, countryCode, key, known, firstQuarter };
-    });
-    const barsByRequest = await readBars(db, requests, quarter);
-    return requests.map(({ targetId, countryCode, key, known }, index) => {
-      const bars = barsByRequest[index] ?? [];
-      const history = known ?? historyOf(bars, quarter);
-      if (!known) histories.set(key, history);
-      return { targetId, countryCode, history, bars };
-    });
-  }
+  const histories = new Histories();
 
   return async (db, asked, now) => {
     const pairs = distinctPairs(asked);
     const snapshots = await readSnapshots(db, pairs, { withOutages: true });
     const outages = outagesByTarget(snapshots, now);
-    const charts = await readCharts(db, pairs, quarterOf(now), snapshots.countsRevision);
+    const charts = await histories.read(db, pairs, quarterOf(now), snapshots.countsRevision);
     const unmeasured = charts.filter(
       (pair) => pair.history.baselineCeiling > 1 && !snapshots.byPair.has(keyOf(pair)),
     );

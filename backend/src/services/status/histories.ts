@@ -1,0 +1,57 @@
+/**
+ * Keeps each pair's settled bars in memory. A busy pair's week is thousands of rows, so it is read
+ * once, and from then on only the bars that were still open.
+ */
+
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/tables';
+import { readBars, type Bar } from './bars';
+import { HISTORY_BARS, OPEN_BARS, historyOf, type History } from './chart';
+import { keyOf, type Pair } from './pairs';
+
+export interface Charted extends Pair {
+  history: History;
+  /** At least the open ones. */
+  bars: Bar[];
+}
+
+interface Known {
+  history: History;
+  bars: Bar[];
+}
+
+/** In bars, of about 130 bytes each. */
+const SIZE_LIMIT = 150_000;
+const HISTORY_SIZE = 30;
+
+export class Histories {
+  private readonly known = new LRUCache<string, Known>({
+    maxSize: SIZE_LIMIT,
+    sizeCalculation: ({ bars }) => HISTORY_SIZE + bars.length,
+  });
+
+  /** `revision` is that of the past counts: what was kept under another is not used. */
+  async read(db: Db, pairs: Pair[], quarter: number, revision: number): Promise<Charted[]> {
+    const oldest = quarter + 1 - HISTORY_BARS;
+    const requests = pairs.map(({ targetId, countryCode }) => {
+      const key = keyOf({ targetId, countryCode }) + revision;
+      const kept = this.known.get(key);
+      const known = kept && kept.history.quarter <= quarter ? kept : undefined;
+      const firstOpen = known ? known.history.quarter + 1 - OPEN_BARS : oldest;
+      return { targetId, countryCode, key, known, firstQuarter: Math.max(firstOpen, oldest) };
+    });
+    const barsByRequest = await readBars(db, requests, quarter);
+
+    return requests.map(({ targetId, countryCode, key, known, firstQuarter }, index) => {
+      const fresh = barsByRequest[index] ?? [];
+      if (known?.history.quarter === quarter) {
+        return { targetId, countryCode, history: known.history, bars: fresh };
+      }
+      const settled = known?.bars.filter(([at]) => at >= oldest && at < firstQuarter) ?? [];
+      const bars = [...settled, ...fresh];
+      const history = historyOf(bars, quarter);
+      this.known.set(key, { history, bars });
+      return { targetId, countryCode, history, bars };
+    });
+  }
+}
