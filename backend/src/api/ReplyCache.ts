@@ -13,6 +13,8 @@ import type { Clock } from '../support/clock';
 export interface Answer {
   status: number;
   headers: OutgoingHttpHeaders;
+  /** The same as names and values in turn, which Node writes faster. */
+  headerList: string[];
   body?: Buffer;
 }
 
@@ -31,6 +33,10 @@ const GZIP_FROM = 1200;
 const CROWD = 200;
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/;
 
+function answerOf(status: number, headers: OutgoingHttpHeaders, body?: Buffer): Answer {
+  return { status, headers, headerList: Object.entries(headers).flat().map(String), body };
+}
+
 function store(value: object, filledAt: number, common: OutgoingHttpHeaders): Stored {
   const json = Buffer.from(JSON.stringify(value));
   const etag = `W/"${hash('sha1', json, 'base64url')}"`;
@@ -40,20 +46,17 @@ function store(value: object, filledAt: number, common: OutgoingHttpHeaders): St
     etag,
     vary: 'Accept-Encoding, Origin',
   };
-  const answer = (body: Buffer, encoding?: OutgoingHttpHeaders): Answer => ({
-    status: 200,
-    headers: {
-      ...headers,
-      ...encoding,
+  const answer = (body: Buffer, encoding?: OutgoingHttpHeaders): Answer => {
+    const content = {
       'content-type': 'application/json; charset=utf-8',
       'content-length': body.length,
-    },
-    body,
-  });
+    };
+    return answerOf(200, { ...headers, ...content, ...encoding }, body);
+  };
   const plain = answer(json);
   const gzipped =
     json.length < GZIP_FROM ? plain : answer(gzipSync(json), { 'content-encoding': 'gzip' });
-  return { filledAt, etag, plain, gzipped, unchanged: { status: 304, headers } };
+  return { filledAt, etag, plain, gzipped, unchanged: answerOf(304, headers) };
 }
 
 function choose(stored: Stored, request: IncomingHttpHeaders): Answer {

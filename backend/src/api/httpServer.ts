@@ -20,7 +20,7 @@ export function createHttpServer(route: RequestListener, cache: ReplyCache): Ser
     const { method, url = '', headers } = request;
     // A request from another origin has to pass the CORS rules.
     const answer = method === 'GET' && !headers.origin && cache.replay(url, headers);
-    if (answer) response.writeHead(answer.status, answer.headers).end(answer.body);
+    if (answer) response.writeHead(answer.status, answer.headerList).end(answer.body);
     else route(request, response);
   });
   return server.setTimeout(SILENCE_TIMEOUT);
