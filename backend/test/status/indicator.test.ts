@@ -138,6 +138,17 @@ test('voiding takes reports out of the state, the chart, the baseline and the no
   expect(notes.body.items).toEqual([]);
 });
 
+test('voiding reaches every country, and past its first chunk', async () => {
+  for (let round = 0; round < 6; round++) await reportAt(noon + (round >> 1), 200);
+  await reportAt(noon + 2, 5, { countryCode: 'FR' });
+  const range = { targetId: whatsapp, from: new Date(noon), to: new Date(noon + 3) };
+  expect(await server.backend.reports.void(range)).toBe(1205);
+  for (const country of ['DE', 'FR']) {
+    const status = await server.api.status(whatsapp, country);
+    expect(status).toMatchObject({ state: 'normal', reportCount: 0, problems: { login: 0 } });
+  }
+});
+
 test("Berlin's two 02:30s on the night the clocks go back are two bars", async () => {
   await reportAt(Date.parse('2027-10-31T00:30:00Z'), 1, { countryCode: 'AT' });
   await reportAt(Date.parse('2027-10-31T01:30:00Z'), 1, { countryCode: 'AT' });

@@ -1,5 +1,6 @@
 /** Takes false reports out of the indicator, the chart and the notes. The rows themselves stay. */
 
+import { COUNTRY_CODES } from '@outage/contract';
 import { sql } from 'kysely';
 import { exclusively } from '../../db/locks';
 import type { Db } from '../../db/tables';
@@ -14,23 +15,62 @@ export interface VoidRange {
   to: Date;
 }
 
-/** Returns how many reports it voided. */
-export function voidReports(
-  db: Db,
-  clock: Clock,
+interface Progress {
+  count: number;
+  reached: Date;
+}
+
+/** Reports and reads take their turn between two chunks. */
+const CHUNK = 1000;
+
+async function reportingCountries(db: Db, { targetId, from, to }: VoidRange): Promise<string[]> {
+  const { rows } = await sql<{ code: string }>`
+    select code from unnest(${COUNTRY_CODES}::text[]) code
+    where (
+      select true from reports
+      where target_id = ${targetId} and country_code = code
+        and created_at >= ${from} and created_at < ${to}
+      limit 1
+    )`.execute(db);
+  return rows.map(({ code }) => code);
+}
+
+/** Voids the oldest reports of the range that are left, and says how many and up to when. */
+async function voidChunk(
+  trx: Db,
   { targetId, from, to }: VoidRange,
-): Promise<number> {
-  return exclusively(db, 'reports', async (trx) => {
-    const { rows } = await sql<{ countryCode: string; voided: number }>`
-      with changed as (
-        update reports set voided = true
-        where target_id = ${targetId} and created_at >= ${from} and created_at < ${to} and not voided
-        returning target_id, country_code, created_at, problem_type, counted
-      ), recounted as (${recount('-')})
-      select country_code, count(*)::int as voided from changed group by 1`.execute(trx);
+  country: string,
+): Promise<Progress> {
+  const { rows } = await sql<Progress>`
+    with changed as (
+      update reports set voided = true
+      where id = any(array(
+        select id from reports
+        where target_id = ${targetId} and country_code = ${country}
+          and created_at >= ${from} and created_at < ${to} and not voided
+        order by created_at limit ${CHUNK}
+      ))
+      returning target_id, country_code, created_at, problem_type, counted
+    ), recounted as (${recount('-')})
+    select count(*)::int as count, max(created_at) as reached from changed`.execute(trx);
+  return rows[0] as Progress;
+}
+
+/** Returns how many reports it voided. If it is cut short, running it again does the rest. */
+export async function voidReports(db: Db, clock: Clock, range: VoidRange): Promise<number> {
+  const countries = await reportingCountries(db, range);
+  let voided = 0;
+  for (const country of countries) {
+    for (let last: Progress = { count: CHUNK, reached: range.from }; last.count === CHUNK;) {
+      const rest = { ...range, from: last.reached };
+      last = await exclusively(db, 'reports', (trx) => voidChunk(trx, rest, country));
+      voided += last.count;
+    }
+  }
+  await exclusively(db, 'reports', async (trx) => {
     await sql`update installation set counts_revision = counts_revision + 1`.execute(trx);
-    const pairs = rows.map(({ countryCode }) => ({ targetId, countryCode }));
+    const pairs = countries.map((countryCode) => ({ targetId: range.targetId, countryCode }));
     await refreshSnapshots(trx, pairs, clock.now());
-    return rows.reduce((sum, { voided }) => sum + voided, 0);
   });
+  return voided;
 }
