@@ -4,10 +4,12 @@ import server from './001-server';
 import catalog from './002-catalog';
 import reports from './003-reports';
 import accounts from './004-accounts';
+import bars from './005-bars';
 
 export const MIGRATIONS: Record<string, string> = {
   '001-server': server,
   '002-catalog': catalog,
   '003-reports': reports,
   '004-accounts': accounts,
+  '005-bars': bars,
 };

@@ -1,6 +1,6 @@
 /** The composition root: builds every service from a database, a clock and the settings. */
 
-import type { Db } from './db/tables';
+import type { Database } from './db/connect';
 import { chooseIntegrations, type Integrations } from './integrations';
 import { composeAccountServices, type AccountServices } from './services/accounts/compose';
 import { openCatalog, type Catalog } from './services/catalog';
@@ -41,7 +41,7 @@ export interface Backend extends Setup, AccountServices {
   upkeep: Upkeep;
 }
 
-export async function composeBackend(db: Db, setup: Setup): Promise<Backend> {
+export async function composeBackend(db: Database, setup: Setup): Promise<Backend> {
   const { settings, clock, log, local } = setup;
   const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
   const hash = keyedHash(secret);

@@ -2,15 +2,18 @@
 
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { connect, type Storage } from './db/connect';
+import { connect, type Database, type Storage } from './db/connect';
 import { migrate } from './db/migrate';
-import type { Db } from './db/tables';
 import { loadSeed } from './services/catalog/loadSeed';
 import type { SeedFile } from './services/catalog/seedFile';
 import type { Logger } from './support/logger';
 
 /** `assetsDir` holds the build's output: `catalog.json`, `web/` and `admin/`. */
-export async function openDatabase(storage: Storage, log: Logger, assetsDir: string): Promise<Db> {
+export async function openDatabase(
+  storage: Storage,
+  log: Logger,
+  assetsDir: string,
+): Promise<Database> {
   const db = await connect(storage, log);
   try {
     await migrate(db);

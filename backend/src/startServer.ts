@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from './api/app';
 import type { App } from './api/types';
 import { composeBackend, type Backend, type Setup } from './backend';
-import type { Db } from './db/tables';
+import type { Database } from './db/connect';
 import { jobsOf } from './jobs';
 import { Scheduler } from './jobs/scheduler';
 import { openDatabase } from './openDatabase';
@@ -13,7 +13,7 @@ import { OperatorError } from './support/errors';
 
 export interface RunningServer {
   url: string;
-  db: Db;
+  db: Database;
   backend: Backend;
   /** Not yet started. */
   scheduler: Scheduler;

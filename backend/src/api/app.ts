@@ -15,6 +15,7 @@ import { Refusal } from '../support/errors';
 import { BODY_LIMIT, errorHandler } from './errors';
 import { allowMetro, commonHeaders, guardApi } from './guards';
 import { createHttpServer, trackConnections } from './httpServer';
+import { trusting } from './network';
 import { ReplyCache } from './ReplyCache';
 import { ROUTES } from './routes';
 import { healthRoute } from './routes/server';
@@ -66,7 +67,7 @@ export async function buildApp(backend: Backend): Promise<App> {
   const onError = errorHandler(backend);
   const app = fastify({
     serverFactory: (route) => createHttpServer(route, cache),
-    trustProxy: backend.settings.trustProxy,
+    trustProxy: trusting(backend.settings.trustProxy),
     bodyLimit: BODY_LIMIT,
     routerOptions: { maxParamLength: 10 * QUERY_LIMIT },
     return503OnClosing: false,

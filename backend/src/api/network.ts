@@ -1,8 +1,10 @@
 /** Which network a request comes from, for the limits that an invented device id cannot dodge. */
 
 import { isIP } from 'node:net';
+import proxyAddr from '@fastify/proxy-addr';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
 import { Refusal } from '../support/errors';
 
 declare module 'fastify' {
@@ -25,12 +27,26 @@ const LOCAL_RANGES = {
 /** Some proxies append the client's port. */
 const WITH_PORT = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
 
+/** The same few proxies are asked about on every request, so their addresses are parsed once. */
+export function trusting(proxies: string[]): (address: string) => boolean {
+  const isListed = proxyAddr.compile(proxies);
+  const known = new LRUCache<string, boolean>({ max: 100, memoMethod: (key) => isListed(key, 0) });
+  return (address) => known.memo(address);
+}
+
+/** For text that `isIP` has passed. The library's own entry points check it twice more. */
+function addressIn(text: string, family: number): ipaddr.IPv4 | ipaddr.IPv6 {
+  if (family === 4) return new ipaddr.IPv4(text.split('.').map(Number));
+  const address = ipaddr.IPv6.parse(text.replace(/%.*/, ''));
+  return address.isIPv4MappedAddress() ? address.toIPv4Address() : address;
+}
+
 /** An IPv4 address or an IPv6 /56. Null for loopback and private addresses, which have no limits. */
 export function networkOfAddress(text: string): string | null {
   const bare = text.replace(WITH_PORT, '$1$2');
   const family = isIP(bare);
   if (!family) return 'unknown';
-  const address = family === 4 ? ipaddr.IPv4.parse(bare) : ipaddr.process(bare.replace(/%.*/, ''));
+  const address = addressIn(bare, family);
   if (ipaddr.subnetMatch(address, LOCAL_RANGES) === 'local') return null;
   return address.toByteArray().slice(0, 7).join('.');
 }

@@ -8,12 +8,15 @@ import { OperatorError, overloaded } from '../support/errors';
 import type { Logger } from '../support/logger';
 import { EngineSocket } from './embedded/EngineSocket';
 import { lockFolder } from './embedded/folderLock';
+import { createPipeline, type Pipeline } from './pipeline';
 import type { Db, Tables } from './tables';
 
 export interface Storage {
   dataDir: string;
   databaseUrl?: string;
 }
+
+export type Database = Db & { pipeline: Pipeline };
 
 interface Connections {
   pool: pg.Pool;
@@ -28,6 +31,7 @@ function embedded(dataDir: string): Connections {
   let socket: EngineSocket | undefined;
   const pool = new pg.Pool({
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     user: 'postgres',
     database: 'postgres',
@@ -47,6 +51,7 @@ function embedded(dataDir: string): Connections {
 function server(connectionString: string): Connections {
   const pool = new pg.Pool({
     connectionString,
+    pipeline: true,
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
@@ -59,7 +64,7 @@ function server(connectionString: string): Connections {
 }
 
 /** `destroy()` on the result closes everything. */
-export async function connect({ dataDir, databaseUrl }: Storage, log: Logger): Promise<Db> {
+export async function connect({ dataDir, databaseUrl }: Storage, log: Logger): Promise<Database> {
   const { pool, close } = databaseUrl ? server(databaseUrl) : embedded(dataDir);
   // The pool replaces a lost connection. Without listeners, the loss would end the process.
   pool.on('error', () => undefined);
@@ -74,13 +79,14 @@ export async function connect({ dataDir, databaseUrl }: Storage, log: Logger): P
     throw new OperatorError(`Cannot open ${place}: ${message || code}`);
   }
 
-  const bounded = {
-    connect: () =>
-      pool.waitingCount < WAITING_LIMIT ? pool.connect() : Promise.reject(overloaded()),
-    end: close,
-  };
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: bounded }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  const borrow = (): Promise<pg.PoolClient> =>
+    pool.waitingCount < WAITING_LIMIT ? pool.connect() : Promise.reject(overloaded());
+  const casing = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: { connect: borrow, end: close } }),
+    plugins: [casing],
+  });
+  return Object.assign(db, {
+    pipeline: createPipeline({ borrow, compiler: db.withoutPlugins(), casing }),
   });
 }

@@ -4,15 +4,20 @@ import { sql } from 'kysely';
 import type { Db } from './tables';
 
 const LOCKS = { catalog: 1, reports: 2, schema: 3 } as const;
+export type Lock = keyof typeof LOCKS;
 
-/** The embedded database needs no lock, since its one connection runs one transaction at a time. */
+/** A statement whose lock is held until its transaction ends. */
+export function takeLock(lock: Lock): string {
+  return `select pg_advisory_xact_lock(${LOCKS[lock]})`;
+}
+
 export function exclusively<Result>(
   db: Db,
-  lock: keyof typeof LOCKS,
+  lock: Lock,
   work: (trx: Db) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(${sql.lit(LOCKS[lock])})`.execute(trx);
+    await sql.raw(takeLock(lock)).execute(trx);
     return work(trx);
   });
 }

@@ -19,14 +19,14 @@ interface Call<Input, Output> {
 
 const ANSWERS_PER_TURN = 8;
 
-/** A few at a time, so that the next run's queries go out while these replies are being written. */
+/** A few at a time, so that the next run's queries go out first and are answered between these replies. */
 async function answer<Input, Output>(
   calls: Call<Input, Output>[],
   outputs: Output[],
 ): Promise<void> {
   for (const [index, call] of calls.entries()) {
+    if (index % ANSWERS_PER_TURN === 0) await nextTurn();
     call.resolve(outputs[index] as Output);
-    if ((index + 1) % ANSWERS_PER_TURN === 0) await nextTurn();
   }
 }
 
@@ -40,8 +40,8 @@ export function batched<Input, Output>({
 
   async function drain(): Promise<void> {
     draining = true;
+    await nextTurn();
     while (queue.length > 0) {
-      await nextTurn();
       const calls = queue.splice(0, batchLimit);
       try {
         const outputs = await run(calls.map((call) => call.input));

@@ -26,7 +26,7 @@ test('a commit that fails is a 500, uses up no throttle, and logs no note', asyn
   expect((await server.api.report(target, fields)).status).toBe(201);
 });
 
-test.each(['report_counts', 'status_snapshots'])(
+test.each(['report_bars', 'status_snapshots'])(
   'a failed read of %s is a 500, never Normal',
   async (table) => {
     await startAfresh(server);
@@ -34,9 +34,33 @@ test.each(['report_counts', 'status_snapshots'])(
     const read = () => server.api.get(`/targets/${target}/status?country=DE`);
     await run(`alter table ${table} rename to away`);
     expect((await read()).status).toBe(500);
-    await expect(server.backend.statuses.sweep()).rejects.toThrow(table);
+    expect((await server.api.report(target)).status).toBe(500);
     await run(`alter table away rename to ${table}`);
-    expect((await read()).body.state).toBe('normal');
+    expect((await read()).body).toMatchObject({ state: 'normal', problems: { login: 0 } });
+  },
+);
+
+test('a sweep that cannot count fails, and vouches for nothing', async () => {
+  const noon = await startAfresh(server);
+  server.clock.advance(1000);
+  await run('alter table report_counts rename to away');
+  await expect(server.backend.statuses.sweep()).rejects.toThrow('report_counts');
+  await run('alter table away rename to report_counts');
+  expect(Date.parse((await server.api.get('/health')).body.lastSweepAt)).toBe(noon);
+});
+
+test.each(['network_reports', 'reports', 'report_counts', 'report_bars', 'status_snapshots'])(
+  'a failed write to %s takes the rest of its batch with it',
+  async (table) => {
+    await startAfresh(server);
+    const target = await server.api.idOf('spotify');
+    const fields = { deviceHash: randomUUID() };
+    const report = () => server.api.report(target, fields, { from: '203.0.113.7' });
+    await run(`alter table ${table} add constraint never check (false) not valid`);
+    expect((await report()).status).toBe(500);
+    expect(server.logs.at(-1)).toContain('violates check constraint');
+    await run(`alter table ${table} drop constraint never`);
+    expect((await report()).body.status).toMatchObject({ reportCount: 1, problems: { login: 1 } });
   },
 );
 

@@ -46,10 +46,12 @@ export async function expectNothingLost(db: Db, acknowledged: string[]) {
     (await db.selectFrom('reports').select('id').execute()).map(({ id }) => id),
   );
   expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
-  const { rows } =
-    await sql`select sum(total)::int as total, sum(counted)::int as counted from report_counts`.execute(
+  for (const table of ['report_counts', 'report_bars']) {
+    const { rows } = await sql`
+      select sum(total)::int as total, sum(counted)::int as counted from ${sql.table(table)}`.execute(
       db,
     );
-  expect(rows).toEqual([{ total: stored.size, counted: stored.size }]);
+    expect(rows).toEqual([{ total: stored.size, counted: stored.size }]);
+  }
   return stored.size;
 }

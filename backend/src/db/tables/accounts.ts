@@ -1,4 +1,4 @@
-/** The tables of migration 004. Every row that has a `userId` goes when that user does. */
+/** The tables of accounts. Every row that has a `userId` goes when that user does. */
 
 import type { Appearance, Entitlement, PaidPlan, TargetType } from '@outage/contract';
 import type { Generated } from 'kysely';

@@ -1,4 +1,4 @@
-/** The tables of migration 002. */
+/** The tables of the catalogs. */
 
 import type { Category } from '@outage/contract';
 import type { Generated } from 'kysely';

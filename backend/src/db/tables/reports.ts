@@ -1,4 +1,4 @@
-/** The tables of migration 003. */
+/** The tables of reports and of what is counted from them. */
 
 import type { MeasuredState, ProblemType, TargetType } from '@outage/contract';
 import type { Generated } from 'kysely';
@@ -27,7 +27,6 @@ interface NetworkReport {
   minute: number;
 }
 
-/** The problem columns are read by position only, in `status/bars.ts`. */
 interface ReportCount {
   targetId: string;
   countryCode: string;
@@ -35,6 +34,12 @@ interface ReportCount {
   minute: number;
   total: number;
   counted: number;
+}
+
+/** It also has a column for each problem type. */
+interface ReportBar extends Omit<ReportCount, 'minute'> {
+  /** Quarter hours since the epoch. */
+  quarter: number;
 }
 
 export interface SnapshotTable {
@@ -61,6 +66,7 @@ export interface ReportTables {
   reports: Report;
   networkReports: NetworkReport;
   reportCounts: ReportCount;
+  reportBars: ReportBar;
   statusSnapshots: SnapshotTable;
   outageStarts: OutageStart;
 }

@@ -1,4 +1,4 @@
-/** The tables of migration 001. */
+/** The tables of the installation and its jobs. */
 
 import type { CatalogSource } from '@outage/contract';
 import type { JSONColumnType } from 'kysely';
@@ -8,8 +8,10 @@ interface Installation {
   secret: string;
   seedVersion: string | null;
   catalogSources: JSONColumnType<CatalogSource[]>;
-  /** Rises with each change to services or guide picks, so that every process reloads them. */
+  /** Rises with each change to services, so that every process reloads them and the picks. */
   servicesRevision: number;
+  /** Rises when only guide picks change. */
+  picksRevision: number;
   /** Rises with each import of websites. */
   websitesRevision: number;
   websiteCount: number;

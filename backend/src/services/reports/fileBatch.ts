@@ -1,68 +1,103 @@
 /** Files all the reports that arrived together, inside one transaction. */
 
-import type { FiledReport, Status } from '@outage/contract';
+import { randomBytes } from 'node:crypto';
+import type { FiledReport, Report, Status } from '@outage/contract';
 import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Line } from '../../db/pipeline';
+import type { Clock } from '../../support/clock';
 import { Refusal } from '../../support/errors';
 import { advanceSnapshots } from '../status/advance';
+import { readSnapshots, withStored } from '../status/badges';
+import { storeSnapshots } from '../status/snapshots';
 import type { StatusReader } from '../status/statusReader';
-import { claimWeight } from './networkWeight';
+import { NetworkWeights } from './NetworkWeights';
 import { insertReports, type ReportRecord } from './records';
-import { Throttle } from './throttle';
+import { Throttle } from './Throttle';
 
-/** Its `createdAt` and `counted` are filled in here, if it is accepted. */
-export interface Submission extends ReportRecord {
+export interface Submission {
+  report: Omit<ReportRecord, 'id' | 'createdAt' | 'counted'>;
+  /** Null for a local client. */
   networkTargetHash: string | null;
 }
 
-async function store(trx: Db, accepted: Submission[], now: number): Promise<void> {
-  const hashes = accepted.map((record) => record.networkTargetHash);
-  const counted = await claimWeight(trx, hashes, now);
-  accepted.forEach((record, index) => (record.counted = counted[index] === true));
-  await insertReports(trx, accepted);
-  await advanceSnapshots(trx, accepted, now);
+interface Judges {
+  throttle: Throttle;
+  weights: NetworkWeights;
+  deletedUsers: Set<string | null>;
+}
+
+interface Judgement {
+  accepted: ReportRecord[];
+  /** By submission. A second try at a draft gets the report of its first. */
+  outcomes: (Report | Refusal)[];
 }
 
 /** An account may have been deleted while its report waited, and must leave no trace. */
-async function deletedUsers(trx: Db, submissions: Submission[]): Promise<Set<string | null>> {
-  const ids = submissions.flatMap(({ userId }) => userId ?? []);
+async function deletedAmong(line: Line, userIds: (string | null)[]): Promise<Set<string | null>> {
+  const ids = userIds.filter((id) => id !== null);
   if (ids.length === 0) return new Set();
-  const { rows } = await sql<{ id: string }>`
+  const rows = await line.send(sql<{ id: string }>`
     select unnest(${ids}::uuid[]) as id
-    except select id from users where id = any(${ids}::uuid[])`.execute(trx);
+    except select id from users where id = any(${ids}::uuid[])`);
   return new Set(rows.map(({ id }) => id));
+}
+
+function judge(submissions: Submission[], judges: Judges, now: number): Judgement {
+  const { throttle, weights, deletedUsers } = judges;
+  const createdAt = new Date(now).toISOString();
+  // One draw for all the ids, since the call costs more than the bytes.
+  const random = randomBytes(16 * submissions.length);
+  const accepted: ReportRecord[] = [];
+
+  const outcomes = submissions.map(({ report, networkTargetHash }, seq) => {
+    if (deletedUsers.has(report.userId))
+      return new Refusal('unauthorized', 'This account is gone.');
+    const settled = throttle.firstTry(report) ?? throttle.refusal(report, now);
+    if (settled) return settled;
+    const id = timeOrderedId({ seq, random: random.subarray(16 * seq) });
+    const record = { id, createdAt, counted: weights.claim(networkTargetHash), ...report };
+    throttle.remember(record);
+    accepted.push(record);
+    return record;
+  });
+  return { accepted, outcomes };
 }
 
 /** Needs the `reports` lock. Answers each submission at its own index. */
 export async function fileBatch(
-  trx: Db,
+  line: Line,
   submissions: Submission[],
   readStatuses: StatusReader,
-  now: number,
+  clock: Clock,
 ): Promise<(FiledReport | Refusal)[]> {
-  const throttle = await Throttle.load(trx, submissions, now);
-  const deleted = await deletedUsers(trx, submissions);
-  const createdAt = new Date(now).toISOString();
-  const accepted: Submission[] = [];
-  const outcomes = submissions.map((submission) => {
-    if (deleted.has(submission.userId)) return new Refusal('unauthorized', 'This account is gone.');
-    const settled = throttle.firstTry(submission) ?? throttle.refusal(submission);
-    if (settled) return settled;
-    submission.createdAt = createdAt;
-    throttle.remember(submission);
-    accepted.push(submission);
-    return submission;
-  });
-  if (accepted.length > 0) await store(trx, accepted, now);
+  const reports = submissions.map(({ report }) => report);
+  const hashes = submissions.map(({ networkTargetHash }) => networkTargetHash);
+  const userIds = reports.map(({ userId }) => userId);
+  const [throttle, weights, deletedUsers, before] = await Promise.all([
+    Throttle.load(line, reports, clock.now()),
+    NetworkWeights.load(line, hashes, clock.now()),
+    deletedAmong(line, userIds),
+    readSnapshots(line, reports, { withOutages: true }),
+  ]);
 
-  const answered = submissions.filter((_, index) => !(outcomes[index] instanceof Refusal));
-  const statuses = (answered.length > 0 ? await readStatuses(trx, answered, now) : []).values();
+  // Only now is the lock certain to be held, so that no batch is dated before the one ahead of it.
+  const now = clock.now();
+  const { accepted, outcomes } = judge(submissions, { throttle, weights, deletedUsers }, now);
+  const advanced = await advanceSnapshots(line, before, accepted, now);
+  const answered = reports.filter((_, index) => !(outcomes[index] instanceof Refusal));
+  const [, , , statuses] = await Promise.all([
+    weights.store(line, now),
+    insertReports(line, accepted),
+    storeSnapshots(line, advanced, now),
+    readStatuses(line, answered, withStored(before, advanced), now),
+    line.commit(),
+  ]);
+
+  const inTurn = statuses.values();
   return outcomes.map((outcome) => {
     if (outcome instanceof Refusal) return outcome;
     const { id, problemType, note, createdAt } = outcome;
-    return {
-      report: { id, problemType, note, createdAt },
-      status: statuses.next().value as Status,
-    };
+    return { report: { id, problemType, note, createdAt }, status: inTurn.next().value as Status };
   });
 }

@@ -1,9 +1,7 @@
 /** Filing, reading and voiding reports. */
 
 import type { Entry, FiledReport, NewReport, Report } from '@outage/contract';
-import { v7 as timeOrderedId } from 'uuid';
-import { exclusively } from '../../db/locks';
-import type { Db } from '../../db/tables';
+import type { Database } from '../../db/connect';
 import { batched } from '../../support/batcher';
 import type { Clock } from '../../support/clock';
 import { Refusal } from '../../support/errors';
@@ -31,7 +29,7 @@ export interface Reports {
 }
 
 interface Needs {
-  db: Db;
+  db: Database;
   clock: Clock;
   hash: KeyedHash;
   statusSources: StatusSources;
@@ -41,29 +39,28 @@ export function createReports({ db, clock, hash, statusSources }: Needs): Report
   const { read, justFiled } = statusSources;
   const submit = batched({
     run: (submissions: Submission[]) =>
-      exclusively(db, 'reports', (trx) => fileBatch(trx, submissions, read, clock.now())),
+      db.pipeline('reports', (line) => fileBatch(line, submissions, read, clock)),
     batchLimit: 250,
     queueLimit: 4000,
   });
 
   return {
-    async file(target, report, { userId, network, idempotencyKey }) {
-      const outcome = await submit({
-        id: timeOrderedId(),
-        createdAt: '',
-        counted: false,
+    async file(target, { countryCode, problemType, note, deviceHash }, sender) {
+      const { userId, network, idempotencyKey } = sender;
+      const report = {
         targetId: target.id,
         targetType: target.type,
-        countryCode: report.countryCode,
-        problemType: report.problemType,
-        note: report.note ? maskPublicText(report.note) : null,
-        deviceHash: hash(report.deviceHash),
-        networkTargetHash: network && hash(`${network} ${target.id}`),
+        countryCode,
+        problemType,
+        note: note ? maskPublicText(note) : null,
+        deviceHash: hash(deviceHash),
         userId,
         idempotencyKey,
-      });
+      };
+      const networkTargetHash = network && hash(`${network} ${target.id}`);
+      const outcome = await submit({ report, networkTargetHash });
       if (outcome instanceof Refusal) throw outcome;
-      justFiled.keep({ targetId: target.id, countryCode: report.countryCode }, outcome.status);
+      justFiled.keep(report, outcome.status);
       return outcome;
     },
     recent: (query) => recentReports(db, query, clock.now()),

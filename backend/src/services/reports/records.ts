@@ -1,8 +1,9 @@
-/** Writes reports together with their per-minute counts, so that the two can never disagree. */
+/** Writes reports together with their counts, so that the two can never disagree. */
 
-import { PROBLEM_TYPES, type ProblemType, type TargetType } from '@outage/contract';
+import { PROBLEM_TYPES, WINDOW_MINUTES, type ProblemType, type TargetType } from '@outage/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../db/tables';
+import { columnsOf } from '../../db/columns';
+import type { Line } from '../../db/pipeline';
 import { pairColumns, type Pair } from '../status/pairs';
 
 export interface ReportRecord extends Pair {
@@ -18,28 +19,52 @@ export interface ReportRecord extends Pair {
   idempotencyKey: string | null;
 }
 
-const TALLIES: [column: string, condition: string][] = [
-  ['total', 'true'],
-  ['counted', 'counted'],
-  ...PROBLEM_TYPES.map((type): [string, string] => [type, `problem_type = '${type}'`]),
-];
+/** Columns, each with the condition that the reports in it meet. */
+type Tallies = Record<string, string>;
 
-/** A statement that adds the reports of a preceding `changed` query to the counts, or removes them. */
-export function recount(sign: '+' | '-'): RawBuilder<Pair> {
-  return sql.raw(`
-    insert into report_counts as c (target_id, country_code, minute, ${TALLIES.map(([name]) => name).join()})
-    select target_id, country_code, floor(date_part('epoch', created_at) / 60)::int,
-      ${TALLIES.map(([, condition]) => `${sign}count(*) filter (where ${condition})`).join()}
+const TOTALS: Tallies = { total: 'true', counted: 'counted' };
+const PROBLEMS = Object.fromEntries(
+  PROBLEM_TYPES.map((type) => [type, `problem_type = '${type}'`]),
+);
+
+function addTo(
+  table: string,
+  period: string,
+  seconds: number,
+  tallies: Tallies,
+  sign: string,
+): string {
+  const columns = Object.keys(tallies);
+  return `
+    insert into ${table} as t (target_id, country_code, ${period}, ${columns.join()})
+    select target_id, country_code, floor(date_part('epoch', created_at) / ${seconds})::int,
+      ${Object.values(tallies)
+        .map((condition) => `${sign}count(*) filter (where ${condition})`)
+        .join()}
     from changed group by 1, 2, 3
-    on conflict (target_id, country_code, minute) do update set
-      ${TALLIES.map(([name]) => `${name} = c.${name} + excluded.${name}`).join()}`);
+    on conflict (target_id, country_code, ${period}) do update set
+      ${columns.map((name) => `${name} = t.${name} + excluded.${name}`).join()}`;
+}
+
+/** `with` queries that add the reports of a preceding `changed` to the counts, or remove them. */
+export function recount(sign: '+' | '-'): RawBuilder<unknown> {
+  const minutes = addTo('report_counts', 'minute', 60, TOTALS, sign);
+  const bars = addTo(
+    'report_bars',
+    'quarter',
+    60 * WINDOW_MINUTES,
+    { ...TOTALS, ...PROBLEMS },
+    sign,
+  );
+  return sql.raw(`minutes as (${minutes}), bars as (${bars})`);
 }
 
 const ADD_TO_COUNTS = recount('+');
 
-export async function insertReports(trx: Db, records: ReportRecord[]): Promise<void> {
-  const column = (name: keyof ReportRecord): unknown[] => records.map((record) => record[name]);
-  await sql`
+export async function insertReports(line: Line, records: ReportRecord[]): Promise<void> {
+  if (records.length === 0) return;
+  const column = columnsOf(records);
+  await line.send(sql`
     with changed as (
       insert into reports (target_id, country_code, id, created_at, target_type, problem_type,
         note, counted, user_id, device_hash, idempotency_key)
@@ -49,5 +74,5 @@ export async function insertReports(trx: Db, records: ReportRecord[]): Promise<v
         ${column('userId')}::uuid[], ${column('deviceHash')}::text[],
         ${column('idempotencyKey')}::text[])
       returning target_id, country_code, created_at, problem_type, counted
-    ) ${ADD_TO_COUNTS}`.execute(trx);
+    ), ${ADD_TO_COUNTS} select`);
 }

@@ -2,7 +2,9 @@
 
 import { COUNTRY_CODES } from '@outage/contract';
 import { sql } from 'kysely';
+import type { Database } from '../../db/connect';
 import { exclusively } from '../../db/locks';
+import { raiseRevision } from '../../db/revisions';
 import type { Db } from '../../db/tables';
 import type { Clock } from '../../support/clock';
 import { refreshSnapshots } from '../status/snapshots';
@@ -51,13 +53,13 @@ async function voidChunk(
         order by created_at limit ${CHUNK}
       ))
       returning target_id, country_code, created_at, problem_type, counted
-    ), recounted as (${recount('-')})
+    ), ${recount('-')}
     select count(*)::int as count, max(created_at) as reached from changed`.execute(trx);
   return rows[0] as Progress;
 }
 
 /** Returns how many reports it voided. If it is cut short, running it again does the rest. */
-export async function voidReports(db: Db, clock: Clock, range: VoidRange): Promise<number> {
+export async function voidReports(db: Database, clock: Clock, range: VoidRange): Promise<number> {
   const countries = await reportingCountries(db, range);
   let voided = 0;
   for (const country of countries) {
@@ -67,10 +69,8 @@ export async function voidReports(db: Db, clock: Clock, range: VoidRange): Promi
       voided += last.count;
     }
   }
-  await exclusively(db, 'reports', async (trx) => {
-    await sql`update installation set counts_revision = counts_revision + 1`.execute(trx);
-    const pairs = countries.map((countryCode) => ({ targetId: range.targetId, countryCode }));
-    await refreshSnapshots(trx, pairs, clock.now());
-  });
+  await raiseRevision(db, 'counts');
+  const pairs = countries.map((countryCode) => ({ targetId: range.targetId, countryCode }));
+  await db.pipeline('reports', (line) => refreshSnapshots(line, pairs, clock.now()));
   return voided;
 }

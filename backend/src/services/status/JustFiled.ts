@@ -6,8 +6,7 @@
 import type { Status } from '@outage/contract';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../support/clock';
-import { quarterOf } from './bars';
-import { keyOf, type Pair } from './pairs';
+import { keyOf, quarterOf, type Pair } from './pairs';
 
 /** With the reply cache's second on top, well within the two that a report may take to show. */
 const LIFETIME = 400;

@@ -1,41 +1,37 @@
 /** Keeps snapshots current as reports arrive, without rereading their counts. */
 
 import { stateFor } from '@outage/contract';
-import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
-import type { SnapshotTable } from '../../db/tables/reports';
-import { pairColumns, windowStart, type Pair } from './pairs';
-import { refreshSnapshots } from './snapshots';
-
-type Advanced = Pair &
-  Pick<SnapshotTable, 'reportCount' | 'baseline' | 'state'> & { sameWindow: boolean };
+import type { Line } from '../../db/pipeline';
+import type { Snapshots } from './badges';
+import { distinctPairs, keyOf, windowStart, type Pair } from './pairs';
+import { measureSnapshots, type Verdict } from './snapshots';
 
 /**
- * Needs the `reports` lock, with the reports already in the counts. Within a minute the window does
- * not move, so adding is enough. A new minute or a change of state gets the full recomputation.
+ * The snapshots as they will be with `reports`, which are not yet in the counts. Within a minute the
+ * window does not move, so only a pair's first report in each minute has it measured.
  */
 export async function advanceSnapshots(
-  trx: Db,
+  line: Line,
+  { byPair }: Snapshots,
   reports: (Pair & { counted: boolean })[],
   now: number,
-): Promise<void> {
-  const { rows } = await sql<Advanced>`
-    insert into status_snapshots as s (target_id, country_code, report_count, hour_count,
-      total_count, computed_at, window_start, baseline, state)
-    select target_id, country_code, sum(counted::int), sum(counted::int), count(*),
-      ${new Date(now)}, 'epoch', 1, 'normal'
-    from unnest(${pairColumns(reports)}, ${reports.map(({ counted }) => counted)}::bool[])
-      added (target_id, country_code, counted)
-    group by 1, 2
-    on conflict (target_id, country_code) do update set
-      report_count = s.report_count + excluded.report_count,
-      hour_count = s.hour_count + excluded.hour_count,
-      total_count = s.total_count + excluded.total_count,
-      computed_at = excluded.computed_at
-    returning target_id, country_code, report_count, baseline, state,
-      window_start = ${windowStart(now)} as same_window`.execute(trx);
-  const outdated = rows.filter(
-    (row) => !row.sameWindow || row.state !== stateFor(row.reportCount, row.baseline),
-  );
-  if (outdated.length > 0) await refreshSnapshots(trx, outdated, now);
+): Promise<Verdict[]> {
+  const verdicts = new Map<string, Verdict>();
+  const outdated: Pair[] = [];
+  for (const pair of distinctPairs(reports)) {
+    const stored = byPair.get(keyOf(pair));
+    if (stored?.windowStart !== windowStart(now)) outdated.push(pair);
+    else verdicts.set(keyOf(pair), { storedState: stored.state, ...stored, computedAt: now });
+  }
+  for (const found of await measureSnapshots(line, outdated, now))
+    verdicts.set(keyOf(found), found);
+
+  for (const report of reports) {
+    const verdict = verdicts.get(keyOf(report)) as Verdict;
+    verdict.totalCount += 1;
+    verdict.reportCount += Number(report.counted);
+    verdict.hourCount += Number(report.counted);
+    verdict.state = stateFor(verdict.reportCount, verdict.baseline);
+  }
+  return [...verdicts.values()];
 }

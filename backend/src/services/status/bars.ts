@@ -1,9 +1,9 @@
-/** Reads per-minute counts as quarter-hour bars. */
+/** Reads the counts of each quarter hour. */
 
-import { PROBLEM_TYPES, WINDOW_MINUTES } from '@outage/contract';
+import { PROBLEM_TYPES } from '@outage/contract';
 import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
-import { minuteOf, pairColumns, type Pair } from './pairs';
+import type { Line } from '../../db/pipeline';
+import { pairColumns, type Pair } from './pairs';
 
 /** `quarter` counts from the epoch; `problems` is in the order of PROBLEM_TYPES. */
 export type Bar = [quarter: number, total: number, counted: number, ...problems: number[]];
@@ -12,29 +12,22 @@ export interface BarRequest extends Pair {
   firstQuarter: number;
 }
 
-export function quarterOf(time: number): number {
-  return Math.floor(minuteOf(time) / WINDOW_MINUTES);
-}
-
-const WIDTH = sql.raw(String(WINDOW_MINUTES));
-const SUMS = sql.raw(['total', 'counted', ...PROBLEM_TYPES].map((name) => `sum(${name})`).join());
+const BAR = sql.raw(['quarter', 'total', 'counted', ...PROBLEM_TYPES].join());
 
 /** For each request, the bars up to `lastQuarter` that have reports. */
 export async function readBars(
-  db: Db,
+  line: Line,
   requests: BarRequest[],
   lastQuarter: number,
 ): Promise<Bar[][]> {
-  const { rows } = await sql<{ bars: Bar[] }>`
+  const rows = await line.send(sql<{ bars: Bar[] }>`
     select array_to_json(array(
-      select array[minute / ${WIDTH}, ${SUMS}]
-      from report_counts c
-      where c.target_id = p.target_id and c.country_code = p.country_code
-        and minute >= p.first_quarter * ${WIDTH} and minute < ${(lastQuarter + 1) * WINDOW_MINUTES}
-      group by minute / ${WIDTH}
+      select array[${BAR}] from report_bars b
+      where b.target_id = p.target_id and b.country_code = p.country_code
+        and quarter between p.first_quarter and ${lastQuarter}
     )) as bars
     from unnest(${pairColumns(requests)}, ${requests.map((each) => each.firstQuarter)}::int[])
       with ordinality p (target_id, country_code, first_quarter, place)
-    order by place`.execute(db);
+    order by place`);
   return rows.map(({ bars }) => bars);
 }

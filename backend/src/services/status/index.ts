@@ -1,7 +1,8 @@
 /** Indicators, charts and Trending. */
 
 import type { Badge, Status } from '@outage/contract';
-import type { Db } from '../../db/tables';
+import type { Database } from '../../db/connect';
+import { withCommit } from '../../db/pipeline';
 import { batched } from '../../support/batcher';
 import type { Clock } from '../../support/clock';
 import { badgeOf, readSnapshots } from './badges';
@@ -21,11 +22,13 @@ export interface Statuses {
   sweep(): Promise<void>;
 }
 
-export function createStatuses(db: Db, clock: Clock, sources: StatusSources): Statuses {
+export function createStatuses(db: Database, clock: Clock, sources: StatusSources): Statuses {
   const read = batched({
-    // On one connection, so that its queries wait for their turn only once.
     run: (pairs: Pair[]) =>
-      db.connection().execute((held) => sources.read(held, pairs, clock.now())),
+      db.pipeline(null, async (line) => {
+        const snapshots = await readSnapshots(line, pairs, { withOutages: true });
+        return withCommit(line, sources.read(line, pairs, snapshots, clock.now()));
+      }),
     batchLimit: 50,
     queueLimit: 2000,
   });
@@ -40,7 +43,9 @@ export function createStatuses(db: Db, clock: Clock, sources: StatusSources): St
         return items.map((item) => ({ ...item, state: 'unknown', computedAt }));
       }
       const pairOf = ({ id }: { id: string }): Pair => ({ targetId: id, countryCode });
-      const snapshots = await readSnapshots(db, items.map(pairOf), { withOutages: false });
+      const snapshots = await db.pipeline(null, (line) =>
+        withCommit(line, readSnapshots(line, items.map(pairOf), { withOutages: false })),
+      );
       return items.map((item) => ({ ...item, ...badgeOf(pairOf(item), snapshots, now) }));
     },
 

@@ -1,18 +1,22 @@
-/** Reads the full status of many pairs in a few queries. */
+/** Completes the snapshots of many pairs with their charts. */
 
 import { stateAtAge, stateFor, type Status } from '@outage/contract';
-import type { Db } from '../../db/tables';
+import type { Line } from '../../db/pipeline';
 import type { Clock } from '../../support/clock';
-import { badgeOf, readSnapshots, type Snapshots } from './badges';
-import { quarterOf } from './bars';
+import { badgeOf, type Snapshots } from './badges';
 import { activityOf } from './chart';
-import { Histories } from './histories';
+import { Histories } from './Histories';
 import { JustFiled } from './JustFiled';
-import { distinctPairs, keyOf, type Pair } from './pairs';
-import { readBaselines } from './snapshots';
+import { distinctPairs, keyOf, quarterOf, type Pair } from './pairs';
+import { measureSnapshots } from './snapshots';
 
-/** Answers each pair at its own index. Equal pairs share one object. */
-export type StatusReader = (db: Db, pairs: Pair[], now: number) => Promise<Status[]>;
+/** Answers each pair at its own index. Equal pairs share one object. `snapshots` has their outages. */
+export type StatusReader = (
+  line: Line,
+  pairs: Pair[],
+  snapshots: Snapshots,
+  now: number,
+) => Promise<Status[]>;
 
 /** What reading statuses and filing reports share. */
 export interface StatusSources {
@@ -24,7 +28,7 @@ export interface StatusSources {
 function outagesByTarget({ byPair }: Snapshots, now: number): Map<string, string[]> {
   const outages = new Map<string, string[]>();
   for (const { targetId, countryCode, state, computedAt } of byPair.values()) {
-    if (stateAtAge(state, now - computedAt.getTime()) !== 'likely_outage') continue;
+    if (stateAtAge(state, now - computedAt) !== 'likely_outage') continue;
     if (!outages.get(targetId)?.push(countryCode)) outages.set(targetId, [countryCode]);
   }
   for (const countries of outages.values()) countries.sort();
@@ -34,15 +38,16 @@ function outagesByTarget({ byPair }: Snapshots, now: number): Map<string, string
 function createReader(): StatusReader {
   const histories = new Histories();
 
-  return async (db, asked, now) => {
+  return async (line, asked, snapshots, now) => {
     const pairs = distinctPairs(asked);
-    const snapshots = await readSnapshots(db, pairs, { withOutages: true });
     const outages = outagesByTarget(snapshots, now);
-    const charts = await histories.read(db, pairs, quarterOf(now), snapshots.countsRevision);
+    const charts = await histories.read(line, pairs, quarterOf(now), snapshots.countsRevision);
+    // A pair without recent reports has no snapshot, but may still have a usual count.
     const unmeasured = charts.filter(
       (pair) => pair.history.baselineCeiling > 1 && !snapshots.byPair.has(keyOf(pair)),
     );
-    const baselines = await readBaselines(db, unmeasured, now);
+    const measured = await measureSnapshots(line, unmeasured, now);
+    const baselines = new Map(measured.map((found) => [keyOf(found), found.baseline]));
 
     const statuses = new Map<string, Status>();
     for (const pair of charts) {

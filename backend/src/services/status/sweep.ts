@@ -1,7 +1,6 @@
 /** Recomputes every snapshot, so that a state falls again once its reports leave the window. */
 
-import { exclusively } from '../../db/locks';
-import type { Db } from '../../db/tables';
+import type { Database } from '../../db/connect';
 import { chunksOf } from '../../support/chunks';
 import type { Clock } from '../../support/clock';
 import { firstMinuteOfHour } from './pairs';
@@ -10,7 +9,7 @@ import { refreshSnapshots } from './snapshots';
 /** Reports and reads take their turn between two chunks. */
 const CHUNK = 250;
 
-export async function sweep(db: Db, clock: Clock): Promise<void> {
+export async function sweep(db: Database, clock: Clock): Promise<void> {
   const pairs = await db
     .selectFrom('reportCounts')
     .select(['targetId', 'countryCode'])
@@ -20,7 +19,7 @@ export async function sweep(db: Db, clock: Clock): Promise<void> {
     .orderBy('countryCode')
     .execute();
   for (const chunk of chunksOf(pairs, CHUNK)) {
-    await exclusively(db, 'reports', (trx) => refreshSnapshots(trx, chunk, clock.now()));
+    await db.pipeline('reports', (line) => refreshSnapshots(line, chunk, clock.now()));
   }
   await db
     .updateTable('installation')

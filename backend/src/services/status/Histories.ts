@@ -1,10 +1,10 @@
 /**
- * Keeps each pair's settled bars in memory. A busy pair's week is thousands of rows, so it is read
+ * Keeps each pair's settled bars in memory. A busy pair's week is hundreds of rows, so it is read
  * once, and from then on only the bars that were still open.
  */
 
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../../db/tables';
+import type { Line } from '../../db/pipeline';
 import { readBars, type Bar } from './bars';
 import { HISTORY_BARS, OPEN_BARS, historyOf, type History } from './chart';
 import { keyOf, type Pair } from './pairs';
@@ -31,7 +31,7 @@ export class Histories {
   });
 
   /** `revision` is that of the past counts: what was kept under another is not used. */
-  async read(db: Db, pairs: Pair[], quarter: number, revision: number): Promise<Charted[]> {
+  async read(line: Line, pairs: Pair[], quarter: number, revision: number): Promise<Charted[]> {
     const oldest = quarter + 1 - HISTORY_BARS;
     const requests = pairs.map(({ targetId, countryCode }) => {
       const key = keyOf({ targetId, countryCode }) + revision;
@@ -40,7 +40,7 @@ export class Histories {
       const firstOpen = known ? known.history.quarter + 1 - OPEN_BARS : oldest;
       return { targetId, countryCode, key, known, firstQuarter: Math.max(firstOpen, oldest) };
     });
-    const barsByRequest = await readBars(db, requests, quarter);
+    const barsByRequest = await readBars(line, requests, quarter);
 
     return requests.map(({ targetId, countryCode, key, known, firstQuarter }, index) => {
       const fresh = barsByRequest[index] ?? [];

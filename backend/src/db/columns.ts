@@ -1,0 +1,5 @@
+/** Many rows reach the database as one array for each column, which `unnest` turns back into rows. */
+
+export function columnsOf<Row>(rows: readonly Row[]): (name: keyof Row) => unknown[] {
+  return (name) => rows.map((row) => row[name]);
+}
