@@ -6,7 +6,7 @@ import { composeAccountServices, type AccountServices } from './services/account
 import { openCatalog, type Catalog } from './services/catalog';
 import { Browse } from './services/catalog/browse';
 import { createCuration, type Curation } from './services/curation';
-import { settlePicks } from './services/curation/pickRule';
+import { settlePicks } from './services/catalog/pickRule';
 import { createInstallation, type Installation } from './services/installation';
 import { createReports, type Reports } from './services/reports';
 import { createStatuses, type Statuses } from './services/status';

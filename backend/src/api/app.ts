@@ -12,9 +12,11 @@ import {
 import { version } from '../../../package.json';
 import type { Backend } from '../backend';
 import { Refusal } from '../support/errors';
+import { commonHeaders } from './commonHeaders';
 import { BODY_LIMIT, errorHandler } from './errors';
-import { allowMetro, commonHeaders, guardApi } from './guards';
+import { guardApi } from './guards';
 import { createHttpServer, trackConnections } from './httpServer';
+import { allowMetro } from './metro';
 import { trusting } from './network';
 import { ReplyCache } from './ReplyCache';
 import { ROUTES } from './routes';

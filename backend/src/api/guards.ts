@@ -1,56 +1,20 @@
 /** What every API request passes before its route. */
 
-import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { DEMO_HEADER, SECOND } from '@outage/contract';
+import { SECOND } from '@outage/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Backend } from '../backend';
 import { Refusal } from '../support/errors';
-import { networkOf, networkOfAddress, unbelievedProxy } from './network';
+import { commonHeaders } from './commonHeaders';
+import { networkOf, unbelievedProxy } from './network';
 import type { ReplyCache } from './ReplyCache';
 import type { App } from './types';
 
 /** Generous, since a carrier puts thousands of phones behind one address. Cached reads are free. */
 const FLOOD = { max: 600, timeWindow: 10 * SECOND };
-const METRO_PORT = '8081';
-
-/** The headers of every API reply. They change once a second, with the date. */
-export function commonHeaders({ clock, demo }: Backend): () => Record<string, string> {
-  let latest = { second: NaN, headers: {} };
-  return () => {
-    const second = Math.floor(clock.now() / SECOND);
-    if (second !== latest.second) {
-      const headers = {
-        date: new Date(second * SECOND).toUTCString(),
-        'cache-control': 'private, no-store',
-        'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-        'x-content-type-options': 'nosniff',
-        ...(demo && { [DEMO_HEADER]: 'true' }),
-      };
-      latest = { second, headers };
-    }
-    return latest.headers;
-  };
-}
-
-function isMetro(origin = ''): boolean {
-  const url = URL.parse(origin);
-  return (
-    url?.port === METRO_PORT &&
-    (url.hostname === 'localhost' || networkOfAddress(url.hostname) === null)
-  );
-}
 
 function isWrite({ method }: FastifyRequest): boolean {
   return method !== 'GET' && method !== 'HEAD';
-}
-
-export async function allowMetro(app: App): Promise<void> {
-  await app.register(cors, {
-    origin: (origin, allow) => allow(null, isMetro(origin)),
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['date', 'retry-after', DEMO_HEADER],
-  });
 }
 
 export async function guardApi(api: App, backend: Backend, cache: ReplyCache): Promise<void> {

@@ -1,8 +1,9 @@
 /** `add-curator EMAIL`: gives an account the back office, and prints a link to set its password. */
 
 import { isIPv6 } from 'node:net';
-import { email as emailRule, MINUTE } from '@outage/contract';
+import { email as emailRule } from '@outage/contract';
 import type { Command } from 'commander';
+import { LINK_MINUTES } from '../services/accounts/resetTokens';
 import { appointCurator } from '../services/curation/appointCurator';
 import type { Settings } from '../settings';
 import { OperatorError } from '../support/errors';
@@ -20,19 +21,12 @@ async function appoint(typed: string): Promise<void> {
   const { data: email } = emailRule.safeParse(typed);
   if (!email) throw new OperatorError('EMAIL must be an email address, such as ada@example.org');
   await withDatabase(async (db, { settings, clock }) => {
-    const now = clock.now();
-    const { isNewAccount, link, expiresAt } = await appointCurator(
-      db,
-      email,
-      originOf(settings),
-      now,
-    );
-    const minutes = (expiresAt.getTime() - now) / MINUTE;
+    const { isNewAccount, link } = await appointCurator(db, email, originOf(settings), clock.now());
     console.log(`${email} is now a curator.`);
     if (!isNewAccount)
       console.log("The account's old password, sign-ins and links no longer work.");
     console.log(
-      `With the server running, open this link within ${minutes} minutes to set a password.`,
+      `With the server running, open this link within ${LINK_MINUTES} minutes to set a password.`,
     );
     console.log(`It works once.\n\n${link}`);
   });

@@ -3,9 +3,9 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import type { Command } from 'commander';
-import { importServices } from '../services/catalog/services/importServices';
-import { readSheet } from '../services/catalog/services/readSheet';
-import { decodeUtf8, requireFile } from '../services/catalog/importedFile';
+import { importServices } from '../services/catalog/imports/importServices';
+import { readSheet } from '../services/catalog/imports/readSheet';
+import { decodeUtf8, requireFile } from '../services/catalog/imports/importedFile';
 import { OperatorError } from '../support/errors';
 import { withDatabase } from './context';
 

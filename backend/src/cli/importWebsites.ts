@@ -5,8 +5,8 @@ import { SECOND } from '@outage/contract';
 import cliProgress from 'cli-progress';
 import type { Command } from 'commander';
 import type { Db } from '../db/tables';
-import { WebsiteImport, type WebsiteTally } from '../services/catalog/websites/importWebsites';
-import { requireFile } from '../services/catalog/importedFile';
+import { WebsiteImport, type WebsiteTally } from '../services/catalog/imports/importWebsites';
+import { requireFile } from '../services/catalog/imports/importedFile';
 import { withDatabase } from './context';
 
 const figure = (count: number): string => count.toLocaleString('en');

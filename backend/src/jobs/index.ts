@@ -5,14 +5,14 @@ import type { Backend } from '../backend';
 import type { Job } from './scheduler';
 
 export function jobsOf(backend: Backend): Job[] {
-  const { alerts, catalog, plans, reports, statuses, upkeep } = backend;
+  const { alerts, catalog, plans, pruneExpired, reports, statuses, upkeep } = backend;
   return [
     { name: 'catalog', period: SECOND, inEveryProcess: true, run: catalog.refresh },
     { name: 'sweep', period: 5 * MINUTE, run: statuses.sweep },
     { name: 'prune-counts', period: MINUTE, run: reports.prune },
     { name: 'lapsed-plans', period: MINUTE, run: () => plans.recheckLapsed() },
     { name: 'alerts', period: 2 * SECOND, run: alerts.dispatch },
-    { name: 'prune-expired', period: MINUTE, run: backend.pruneExpired },
+    { name: 'prune-expired', period: MINUTE, run: pruneExpired },
     { name: 'vacuum', period: 5 * MINUTE, run: upkeep.vacuum },
     { name: 'checkpoint', period: MINUTE, run: upkeep.checkpoint },
   ];

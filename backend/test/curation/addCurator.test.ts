@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createResetLink } from '../../src/services/accounts/resets';
+import { createResetToken } from '../../src/services/accounts/resetTokens';
 import { withServer } from '../catalog/support';
 import { PASSWORD, signIn, signUp, withToken } from '../support/accounts';
 import type { Api } from '../support/api';
@@ -45,7 +45,7 @@ test('whoever held an existing account loses its password, tokens and links', as
   const storage = await storageForTest();
   const { holder, bystander, oldLink } = await withServer(storage, async ({ api, db, url }) => {
     const holder = await signUp(api, EMAIL);
-    const oldLink = await createResetLink(db, holder.id, url, Date.now());
+    const oldLink = `${url}/reset-password?token=${await createResetToken(db, holder.id, Date.now())}`;
     return { holder, oldLink, bystander: await signUp(api) };
   });
   const link = await addCurator(storage, {}, ' Ada@Example.ORG ');

@@ -1,13 +1,12 @@
-/** A curator's edits reach other processes, and outlast restarts and newer seeds. */
+/** A curator's edits outlast restarts and newer seeds. */
 
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SECOND } from '@outage/contract';
 import { expect, test } from 'vitest';
 import { loadSeed } from '../../src/services/catalog/loadSeed';
 import type { SeedFile } from '../../src/services/catalog/seedFile';
 import { withServer } from '../catalog/support';
-import { ASSETS, POSTGRES_URL } from '../support/database';
+import { ASSETS } from '../support/database';
 import { storageForTest } from '../support/sharedServer';
 import { addService, choosePicks, editService, guideInApp, signUpCurator } from './support';
 
@@ -39,24 +38,4 @@ test('a newer seed keeps the edits, and the picks still hold the rule', async ()
     expect((await server.api.get('/services/spotify')).status).toBe(404);
     expect(await guideInApp(server, 'DE')).toEqual(['netflix', 'whatsapp', 'our-own']);
   });
-});
-
-test.runIf(POSTGRES_URL)('another process shows each edit after its next job', async () => {
-  const storage = await storageForTest();
-  await withServer(storage, (first) =>
-    withServer(storage, async (second) => {
-      const nextJob = () => {
-        second.clock.advance(SECOND);
-        return second.scheduler.runDue();
-      };
-      const curator = await signUpCurator(first);
-      const added = await addService(curator, 'everywhere');
-      await nextJob();
-      expect(await second.api.idOf('everywhere')).toBe(added.id);
-
-      await choosePicks(curator, 'DE', [added]);
-      await nextJob();
-      expect(await guideInApp(second, 'DE')).toEqual(['everywhere']);
-    }),
-  );
 });

@@ -20,7 +20,7 @@ let file: string;
 let user: TestUser;
 let target: string;
 
-/** Each table's size and a digest of its rows. */
+/** Each table's size and a digest of its rows, and the indexes and foreign keys. */
 async function contents({ env }: TestStorage) {
   const db = await connect(readSettings(env), pino());
   const digests: Record<string, unknown> = {};
@@ -32,6 +32,12 @@ async function contents({ env }: TestStorage) {
         from ${sql.id(table)} t`.execute(trx);
       digests[table] = rows[0];
     }
+    const { rows: keys } = await sql`
+      select indexdef from pg_indexes where schemaname = current_schema()
+      union all select conname || pg_get_constraintdef(oid) from pg_constraint where contype = 'f'`.execute(
+      trx,
+    );
+    if (keys.length > 0) digests.keys = keys.map((key) => Object.values(key!).join()).sort();
   });
   await db.destroy();
   return digests;

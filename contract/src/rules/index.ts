@@ -4,6 +4,7 @@ export * from './accounts';
 export * from './catalog';
 export * from './countries';
 export * from './indicator';
+export * from './letters';
 export * from './reports';
 export * from './text';
 export * from './time';

@@ -2,7 +2,7 @@
 
 import { idParams, serviceRecord, serviceRecordList, serviceRecordsQuery } from '@outage/contract';
 import type { Backend } from '../../backend';
-import { validService } from '../../services/catalog/services/saveServices';
+import { validService } from '../../services/catalog/services/validService';
 import type { App } from '../types';
 
 export function curatorServiceRoutes(api: App, { curation: { services } }: Backend): void {

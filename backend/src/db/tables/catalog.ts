@@ -1,21 +1,12 @@
 /** The tables of the catalogs. */
 
-import type { Category } from '@outage/contract';
+import type { Category, ServiceFields } from '@outage/contract';
 import type { Generated } from 'kysely';
 
-export interface ServiceTable {
+export interface ServiceTable extends Omit<ServiceFields, 'active'> {
   id: string;
-  slug: string;
-  name: string;
-  category: Category;
-  countryCodes: string[];
-  domains: string[];
-  aliases: string[];
-  tier: number;
   /** The place in the seed, which breaks ties within a tier. */
   position: Generated<number>;
-  alertsEligible: boolean;
-  statusPageUrl: string | null;
   iconPath: string | null;
   active: Generated<boolean>;
   /** Written by a curator, so that no seed changes it. */

@@ -8,9 +8,9 @@ interface Installation {
   secret: string;
   seedVersion: string | null;
   catalogSources: JSONColumnType<CatalogSource[]>;
-  /** Rises with each change to services, so that every process reloads them and the picks. */
+  /** Rises with each change to services, so that every process reloads them. */
   servicesRevision: number;
-  /** Rises when only guide picks change. */
+  /** Rises with each change to guide picks. */
   picksRevision: number;
   /** Rises with each import of websites. */
   websitesRevision: number;

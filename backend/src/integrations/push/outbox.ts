@@ -2,15 +2,16 @@
 
 import { STATE_LIFETIME } from '@outage/contract';
 import { sql } from 'kysely';
+import { columnsOf } from '../../db/columns';
 import type { Db } from '../../db/tables';
 import type { Clock } from '../../support/clock';
-import type { Push, PushSender } from './sender';
+import type { PushSender } from './sender';
 
 export function outboxSender(db: Db, clock: Clock): PushSender {
   return {
     async send(pushes) {
       const now = clock.now();
-      const column = (name: keyof Push): unknown[] => pushes.map((push) => push[name]);
+      const column = columnsOf(pushes);
       // The join leaves out an account that is being deleted.
       await sql`
         insert into alert_outbox (user_id, service_id, country_code, id, created_at, expires_at)

@@ -2,6 +2,7 @@
 
 import { MINUTE } from '@outage/contract';
 import { sql } from 'kysely';
+import { columnsOf } from '../../db/columns';
 import type { Db } from '../../db/tables';
 
 /** One service's changes. */
@@ -25,7 +26,7 @@ export async function consumeOutages(
 ): Promise<void> {
   const starts = await db.selectFrom('outageStarts').selectAll().execute();
   if (starts.length === 0) return;
-  const column = (name: keyof (typeof starts)[number]): unknown[] => starts.map((row) => row[name]);
+  const column = columnsOf(starts);
   const seen = sql`(target_id, country_code, started_at) in (
     select * from unnest(${column('targetId')}::uuid[], ${column('countryCode')}::text[],
       ${column('startedAt')}::timestamptz[]))`;

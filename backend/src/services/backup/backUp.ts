@@ -20,11 +20,9 @@ async function* rowsOf(trx: Db, table: string): AsyncGenerator<string[]> {
     declare backup no scroll cursor for
     select row_to_json(each_row)::text as line from ${sql.id(table)} each_row`.execute(trx);
   const fetch = sql<{ line: string }>`fetch ${sql.lit(ROWS_AT_ONCE)} from backup`;
-  for (
-    let { rows } = await fetch.execute(trx);
-    rows.length > 0;
-    { rows } = await fetch.execute(trx)
-  ) {
+  for (;;) {
+    const { rows } = await fetch.execute(trx);
+    if (rows.length === 0) break;
     yield rows.map(({ line }) => line);
   }
   await sql`close backup`.execute(trx);

@@ -12,6 +12,7 @@ import type { Db } from '../../db/tables';
 import { vacuum } from '../../db/upkeep';
 import { OperatorError } from '../../support/errors';
 import { FORMAT_VERSION, ROWS_AT_ONCE, header, tablesInOrder } from './format';
+import { withoutIndexes } from './indexes';
 
 function notWhole(): OperatorError {
   return new OperatorError('This file is cut short, damaged or not a backup. Nothing was changed.');
@@ -23,6 +24,10 @@ export async function verifyBackup(file: string): Promise<void> {
   await pipeline(createReadStream(file), createGunzip(), nowhere).catch((error: Error) => {
     throw 'syscall' in error ? error : notWhole();
   });
+}
+
+async function* linesOf(file: string): AsyncGenerator<string, void> {
+  yield* createInterface(createReadStream(file).pipe(createGunzip()));
 }
 
 function parse(line: string): unknown {
@@ -48,7 +53,7 @@ async function buildSchema(trx: Db, headerLine: string): Promise<void> {
   await sql`truncate ${sql.join(tables)}`.execute(trx);
 }
 
-async function load(trx: Db, file: string): Promise<number> {
+async function loadRows(trx: Db, lines: AsyncIterable<string>): Promise<number> {
   let table: string | undefined;
   let rows: string[] = [];
   let loaded = 0;
@@ -65,12 +70,8 @@ async function load(trx: Db, file: string): Promise<number> {
     rows = [];
   }
 
-  let isFirst = true;
-  for await (const line of createInterface(createReadStream(file).pipe(createGunzip()))) {
-    if (isFirst) {
-      isFirst = false;
-      await buildSchema(trx, line);
-    } else if (line.startsWith('{')) {
+  for await (const line of lines) {
+    if (line.startsWith('{')) {
       if (rows.push(line) === ROWS_AT_ONCE) await flush();
     } else {
       await flush();
@@ -92,7 +93,9 @@ export async function restore(db: Db, file: string): Promise<number> {
           'before any server has started on it. Nothing was changed.',
       );
     }
-    const loaded = await load(trx, file);
+    const lines = linesOf(file);
+    await buildSchema(trx, (await lines.next()).value ?? '');
+    const loaded = await withoutIndexes(trx, () => loadRows(trx, lines));
     await applyMigrations(trx);
     return loaded;
   });

@@ -13,10 +13,10 @@ import {
   type WebsiteResults,
 } from '@outage/contract';
 import { Refusal } from '../../support/errors';
+import { pageOf } from '../../support/pages';
 import type { Statuses } from '../status';
 import type { Catalog } from '.';
 
-const PAGE_SIZE = 30;
 /** Of each catalog, where one search covers both. */
 const SEARCH_PREVIEW = 6;
 
@@ -28,7 +28,7 @@ export class Browse {
 
   async home(country: string): Promise<Home> {
     const { services } = this.catalog;
-    const guide = services.guide(country);
+    const guide = this.catalog.guide(country);
     const picks = guide.length > 0 ? guide : services.wellKnown(country);
     const trending = (await this.statuses.trending(country)).flatMap(({ targetId, hourCount }) => {
       const entry = services.byId(targetId);
@@ -42,17 +42,12 @@ export class Browse {
   }
 
   async guide(country: string): Promise<List<ServiceRow>> {
-    return { items: await this.statuses.withBadges(this.catalog.services.guide(country), country) };
+    return { items: await this.statuses.withBadges(this.catalog.guide(country), country) };
   }
 
   async services(query: ServicesQuery): Promise<List<ServiceRow>> {
-    const found = await this.catalog.services.find(query);
-    const start = Number(query.cursor ?? 0);
-    const end = start + PAGE_SIZE;
-    return {
-      items: await this.statuses.withBadges(found.slice(start, end), query.country),
-      nextCursor: end < found.length ? String(end) : undefined,
-    };
+    const { items, nextCursor } = pageOf(await this.catalog.services.find(query), query.cursor);
+    return { items: await this.statuses.withBadges(items, query.country), nextCursor };
   }
 
   async websites(q: string, country?: string): Promise<WebsiteResults> {

@@ -1,6 +1,7 @@
 import { domainToASCII } from 'node:url';
 import { describe, expect, it } from 'vitest';
-import { displayDomain, parseDomain } from './domain';
+import { displayDomain } from './displayDomain';
+import { parseDomain } from './domain';
 
 describe('parseDomain', () => {
   it.each([

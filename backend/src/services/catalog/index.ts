@@ -1,6 +1,6 @@
 /** Both catalogs, kept in step with the database. */
 
-import type { Entry } from '@outage/contract';
+import type { Entry, ServiceEntry } from '@outage/contract';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
 import { ServiceIndex } from './services/ServiceIndex';
@@ -11,15 +11,23 @@ export interface Catalog {
   /** Replaced as a whole on each change, so read it anew each time. */
   readonly services: ServiceIndex;
   readonly websites: Websites;
-  /** An active service or a website; anything else is refused as not found. */
+  /** In the order shown. */
+  guide(country: string): ServiceEntry[];
+  /** An active service or a website. */
+  find(id: string): Promise<Entry | undefined>;
+  /** The same, with anything else refused as not found. */
   entry(id: string): Promise<Entry>;
   /** Takes up changes that any process has made. */
   refresh(): Promise<void>;
 }
 
 export async function openCatalog(db: Db): Promise<Catalog> {
-  const revisions = db.selectFrom('installation').select(['servicesRevision', 'websitesRevision']);
+  const revisions = db
+    .selectFrom('installation')
+    .select(['servicesRevision', 'picksRevision', 'websitesRevision']);
+  const allPicks = db.selectFrom('guidePicks').selectAll().orderBy('position');
   let loaded = await revisions.executeTakeFirstOrThrow();
+  let picks = await allPicks.execute();
   // Before the services, whose search keys keep this thread busy for a while after they load.
   const headRows = await readHead(db);
   let services = await ServiceIndex.load(db);
@@ -30,11 +38,14 @@ export async function openCatalog(db: Db): Promise<Catalog> {
   async function reload(): Promise<void> {
     const latest = await revisions.executeTakeFirstOrThrow();
     if (latest.servicesRevision !== loaded.servicesRevision) services = await ServiceIndex.load(db);
+    if (latest.picksRevision !== loaded.picksRevision) picks = await allPicks.execute();
     if (latest.websitesRevision !== loaded.websitesRevision)
       head = new Head(await readHead(db), placeOf);
     loaded = latest;
   }
   let reloading = Promise.resolve();
+
+  const find: Catalog['find'] = async (id) => services.byId(id) ?? websites.byId(id);
 
   return {
     get services() {
@@ -42,8 +53,15 @@ export async function openCatalog(db: Db): Promise<Catalog> {
     },
     websites,
 
+    guide: (country) =>
+      picks
+        .filter((pick) => pick.countryCode === country)
+        .flatMap((pick) => services.byId(pick.serviceId) ?? []),
+
+    find,
+
     async entry(id) {
-      const entry = services.byId(id) ?? (await websites.byId(id));
+      const entry = await find(id);
       if (!entry) throw new Refusal('not_found', 'No service or website has this id.');
       return entry;
     },

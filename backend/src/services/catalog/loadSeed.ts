@@ -2,6 +2,7 @@
 
 import { sql } from 'kysely';
 import { exclusively } from '../../db/locks';
+import { raiseRevision } from '../../db/revisions';
 import type { Db } from '../../db/tables';
 import { chunksOf } from '../../support/chunks';
 import { serviceId } from './ids';
@@ -68,12 +69,8 @@ export function loadSeed(db: Db, seed: SeedFile): Promise<void> {
     }
     await trx
       .updateTable('installation')
-      .set((eb) => ({
-        seedVersion: seed.version,
-        catalogSources: JSON.stringify(seed.sources),
-        servicesRevision: eb('servicesRevision', '+', 1),
-        websitesRevision: eb('websitesRevision', '+', 1),
-      }))
+      .set({ seedVersion: seed.version, catalogSources: JSON.stringify(seed.sources) })
       .execute();
+    for (const kept of ['services', 'picks', 'websites'] as const) await raiseRevision(trx, kept);
   });
 }

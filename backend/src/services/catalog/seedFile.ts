@@ -1,21 +1,8 @@
 /** The shape of `catalog.json`, which the build makes and a server loads into its database. */
 
-import type { CatalogSource, Category } from '@outage/contract';
+import type { CatalogSource, ServiceFields } from '@outage/contract';
 
-export interface SeedService {
-  /** The permanent identity: the id is derived from it. */
-  slug: string;
-  name: string;
-  category: Category;
-  /** Empty means worldwide. */
-  countryCodes: string[];
-  /** The main one first. A service that lives on a subdomain lists that host. */
-  domains: string[];
-  aliases: string[];
-  /** 1 is a household name, 2 well known, 3 niche, 4 and 5 the long tail. */
-  tier: number;
-  alertsEligible: boolean;
-  statusPageUrl: string | null;
+export interface SeedService extends Omit<ServiceFields, 'active'> {
   /** The `d` of a one-colour logo on a 24 by 24 grid. */
   iconPath: string | null;
 }

@@ -4,6 +4,7 @@ import type { Comment, List } from '@outage/contract';
 import { v7 as timeOrderedId } from 'uuid';
 import { Refusal } from '../../support/errors';
 import { maskPublicText } from '../../support/maskPublicText';
+import { readDatedPage } from '../../support/pages';
 import type { AccountNeeds } from '../accounts/needs';
 import { asUser, type User } from '../accounts/users';
 
@@ -14,33 +15,25 @@ export interface Comments {
   remove(user: User, commentId: string): Promise<void>;
 }
 
-const PAGE_SIZE = 20;
-
 export function createComments({ db, clock, attempts }: AccountNeeds): Comments {
   return {
-    async page(targetId, cursor) {
+    page(targetId, cursor) {
       const shown = db
         .selectFrom('comments')
         .innerJoin('users', 'users.id', 'comments.userId')
         .select(['comments.id', 'body', 'handle as author', 'comments.createdAt'])
         .where('targetId', '=', targetId)
         .where((eb) => eb.not(eb.ref('hidden')))
-        .orderBy('comments.id', 'desc')
-        .limit(PAGE_SIZE + 1);
-      const rows = await (cursor ? shown.where('comments.id', '<', cursor) : shown).execute();
-      const items = rows
-        .slice(0, PAGE_SIZE)
-        .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-      return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+        .orderBy('comments.id', 'desc');
+      const older = cursor ? shown.where('comments.id', '<', cursor) : shown;
+      return readDatedPage((limit) => older.limit(limit).execute());
     },
 
     post: ({ id: userId, email, handle }, targetId, text, network) =>
       attempts.limit('comment', { email, network }, async () => {
-        const [id, body, createdAt] = [
-          timeOrderedId(),
-          maskPublicText(text),
-          new Date(clock.now()),
-        ];
+        const id = timeOrderedId();
+        const body = maskPublicText(text);
+        const createdAt = new Date(clock.now());
         await asUser(db, userId, (trx) =>
           trx.insertInto('comments').values({ id, targetId, userId, body, createdAt }).execute(),
         );

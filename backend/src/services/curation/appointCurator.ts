@@ -1,14 +1,13 @@
 /** Makes an account a curator's. Sign-up verifies no email, so whoever held it is locked out. */
 
 import type { Db } from '../../db/tables';
-import { createResetLink } from '../accounts/resets';
+import { createResetToken } from '../accounts/resetTokens';
 import { addUser, replacePassword } from '../accounts/users';
 
 export interface Appointment {
   isNewAccount: boolean;
   /** Opens the back office's page for setting a password. It works once. */
   link: string;
-  expiresAt: Date;
 }
 
 export function appointCurator(
@@ -26,14 +25,7 @@ export function appointCurator(
       .returning('id')
       .executeTakeFirstOrThrow();
     await replacePassword(trx, id, null);
-
-    const link = new URL(await createResetLink(trx, id, origin, now));
-    link.pathname = '/admin/set-password';
-    const { expiresAt } = await trx
-      .selectFrom('resetLinks')
-      .select('expiresAt')
-      .where('userId', '=', id)
-      .executeTakeFirstOrThrow();
-    return { isNewAccount: added !== undefined, link: link.href, expiresAt };
+    const link = `${origin}/admin/set-password?token=${await createResetToken(trx, id, now)}`;
+    return { isNewAccount: added !== undefined, link };
   });
 }

@@ -1,7 +1,6 @@
 /** Counting a target's reports in a time range, so that a curator knows what voiding would take. */
 
 import type { ReportTally, TimeRange } from '@outage/contract';
-import type { Db } from '../../db/tables';
 import type { Clock } from '../../support/clock';
 import type { Reports } from '../reports';
 import type { VoidRange } from '../reports/voidReports';
@@ -12,18 +11,7 @@ export interface FalseReports {
   void(targetId: string, range: TimeRange): Promise<ReportTally>;
 }
 
-export function createFalseReports(db: Db, clock: Clock, reports: Reports): FalseReports {
-  async function standing({ targetId, from, to }: VoidRange): Promise<number> {
-    const { count } = await db
-      .selectFrom('reports')
-      .select((eb) => eb.fn.countAll().as('count'))
-      .where((eb) => eb.and({ targetId, voided: false }))
-      .where('createdAt', '>=', from)
-      .where('createdAt', '<', to)
-      .executeTakeFirstOrThrow();
-    return Number(count);
-  }
-
+export function createFalseReports(clock: Clock, reports: Reports): FalseReports {
   const tallyBy =
     (measure: (range: VoidRange) => Promise<number>): FalseReports['count'] =>
     async (targetId, range) => {
@@ -34,5 +22,5 @@ export function createFalseReports(db: Db, clock: Clock, reports: Reports): Fals
       return { count, from: from.toISOString(), to: to.toISOString() };
     };
 
-  return { count: tallyBy(standing), void: tallyBy((range) => reports.void(range)) };
+  return { count: tallyBy(reports.count), void: tallyBy(reports.void) };
 }

@@ -2,10 +2,10 @@
 
 import type { List, ServiceRecord } from '@outage/contract';
 import { exclusively } from '../../db/locks';
+import { raiseRevision } from '../../db/revisions';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
 import type { Catalog } from '../catalog';
-import { announcePicks } from './pickRule';
 import { readRecords } from './serviceRecords';
 
 export interface Guides {
@@ -42,7 +42,7 @@ async function replacePicks(trx: Db, countryCode: string, ids: string[]): Promis
     .values({ countryCode })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await announcePicks(trx);
+  await raiseRevision(trx, 'picks');
 }
 
 export function createGuides(db: Db, catalog: Catalog): Guides {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
+import { readDatedPage } from '../../support/pages';
 import type { PublicText } from '../comments/flags';
 
 export interface HiddenTexts {
@@ -15,8 +16,6 @@ export interface HiddenTexts {
 }
 
 type Row = Omit<HiddenText, 'createdAt'> & { createdAt: Date };
-
-const PAGE_SIZE = 20;
 
 const QUEUES = {
   comment: {
@@ -39,9 +38,9 @@ const QUEUES = {
 
 export function createHiddenTexts(db: Db): HiddenTexts {
   return {
-    async page(kind, cursor = NIL) {
+    page(kind, cursor = NIL) {
       const { texts, link } = QUEUES[kind];
-      const { rows } = await sql<Row>`
+      const queue = sql`
         select t.id, t.text, t.author, t.created_at,
           coalesce(services.name, websites.domain) as target_name,
           (select count(*)::int from flags where ${sql.ref(link)} = t.id and not dismissed)
@@ -49,11 +48,10 @@ export function createHiddenTexts(db: Db): HiddenTexts {
         from (${texts}) t
         left join services on services.id = t.target_id
         left join websites on websites.id = t.target_id
-        where t.id > ${cursor} order by t.id limit ${PAGE_SIZE + 1}`.execute(db);
-      const items = rows
-        .slice(0, PAGE_SIZE)
-        .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-      return { items, nextCursor: rows[PAGE_SIZE] && items.at(-1)?.id };
+        where t.id > ${cursor} order by t.id`;
+      return readDatedPage(
+        async (limit) => (await sql<Row>`${queue} limit ${limit}`.execute(db)).rows,
+      );
     },
 
     async delete({ kind, id }) {

@@ -28,6 +28,6 @@ export function createCuration({ db, clock, catalog, reports }: Needs): Curation
     services: createServiceEditor(db, catalog),
     guides: createGuides(db, catalog),
     hiddenTexts: createHiddenTexts(db),
-    falseReports: createFalseReports(db, clock, reports),
+    falseReports: createFalseReports(clock, reports),
   };
 }

@@ -6,7 +6,7 @@ import { Refusal } from '../../support/errors';
 import type { Catalog } from '../catalog';
 import { serviceId } from '../catalog/ids';
 import { saveServices } from '../catalog/services/saveServices';
-import { guidesThatClash, settlePicks } from './pickRule';
+import { guidesThatClash } from '../catalog/pickRule';
 import { readRecord, searchRecords } from './serviceRecords';
 
 export interface ServiceEditor {
@@ -21,7 +21,6 @@ export interface ServiceEditor {
 export function createServiceEditor(db: Db, catalog: Catalog): ServiceEditor {
   async function publish(fields: ServiceFields): Promise<ServiceRecord> {
     await saveServices(db, [fields]);
-    await settlePicks(db);
     await catalog.refresh();
     return readRecord(db, serviceId(fields.slug));
   }

@@ -9,10 +9,9 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { Refusal } from '../../support/errors';
+import { pageOf } from '../../support/pages';
 import { fold } from '../catalog/fold';
 import type { ServiceIndex } from '../catalog/services/ServiceIndex';
-
-const PAGE_SIZE = 30;
 
 /** In the order of `ids`. An unknown id is left out. */
 export async function readRecords(db: Db, ids: string[]): Promise<ServiceRecord[]> {
@@ -59,10 +58,6 @@ export async function searchRecords(
     : [index.bySlug(q), ...(await index.find({ q }))].flatMap((entry) => entry?.id ?? []);
   // The few inactive matches lead, or pages of loose active ones would bury them.
   const ids = [...new Set(q ? [...inactive, ...active] : [...active, ...inactive])];
-  const start = Number(cursor ?? 0);
-  const end = start + PAGE_SIZE;
-  return {
-    items: await readRecords(db, ids.slice(start, end)),
-    nextCursor: end < ids.length ? String(end) : undefined,
-  };
+  const { items, nextCursor } = pageOf(ids, cursor);
+  return { items: await readRecords(db, items), nextCursor };
 }

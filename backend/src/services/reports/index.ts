@@ -11,7 +11,7 @@ import type { StatusSources } from '../status/statusReader';
 import { fileBatch, type Submission } from './fileBatch';
 import { pruneCounts } from './prune';
 import { recentReports, type RecentQuery } from './recent';
-import { voidReports, type VoidRange } from './voidReports';
+import { countStanding, voidReports, type VoidRange } from './voidReports';
 
 export interface Sender {
   userId: string | null;
@@ -24,6 +24,7 @@ export interface Reports {
   /** Resolves only after the commit. */
   file(target: Entry, report: NewReport, sender: Sender): Promise<FiledReport>;
   recent(query: RecentQuery): Promise<Report[]>;
+  count(range: VoidRange): Promise<number>;
   void(range: VoidRange): Promise<number>;
   prune(): Promise<void>;
 }
@@ -64,6 +65,7 @@ export function createReports({ db, clock, hash, statusSources }: Needs): Report
       return outcome;
     },
     recent: (query) => recentReports(db, query, clock.now()),
+    count: (range) => countStanding(db, range),
     void: (range) => voidReports(db, clock, range).finally(() => justFiled.clear()),
     prune: () => pruneCounts(db, clock.now()),
   };

@@ -1,7 +1,7 @@
 /** Takes false reports out of the indicator, the chart and the notes. The rows themselves stay. */
 
 import { COUNTRY_CODES } from '@outage/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/connect';
 import { exclusively } from '../../db/locks';
 import { raiseRevision } from '../../db/revisions';
@@ -25,31 +25,37 @@ interface Progress {
 /** Reports and reads take their turn between two chunks. */
 const CHUNK = 1000;
 
-async function reportingCountries(db: Db, { targetId, from, to }: VoidRange): Promise<string[]> {
-  const { rows } = await sql<{ code: string }>`
-    select code from unnest(${COUNTRY_CODES}::text[]) code
-    where (
-      select true from reports
-      where target_id = ${targetId} and country_code = code
-        and created_at >= ${from} and created_at < ${to}
-      limit 1
-    )`.execute(db);
-  return rows.map(({ code }) => code);
+/** The index is by country first, so a time range is read one country at a time. */
+function standingIn(
+  country: RawBuilder<unknown>,
+  { targetId, from, to }: VoidRange,
+): RawBuilder<unknown> {
+  return sql`reports where target_id = ${targetId} and country_code = ${country}
+    and created_at >= ${from} and created_at < ${to} and not voided`;
+}
+
+async function standingByCountry(
+  db: Db,
+  range: VoidRange,
+): Promise<{ code: string; count: number }[]> {
+  const { rows } = await sql<{ code: string; count: number }>`
+    select code, (select count(*)::int from ${standingIn(sql`code`, range)}) as count
+    from unnest(${COUNTRY_CODES}::text[]) code`.execute(db);
+  return rows.filter(({ count }) => count > 0);
+}
+
+/** How many reports voiding the range would take. */
+export async function countStanding(db: Db, range: VoidRange): Promise<number> {
+  return (await standingByCountry(db, range)).reduce((sum, { count }) => sum + count, 0);
 }
 
 /** Voids the oldest reports of the range that are left, and says how many and up to when. */
-async function voidChunk(
-  trx: Db,
-  { targetId, from, to }: VoidRange,
-  country: string,
-): Promise<Progress> {
+async function voidChunk(trx: Db, range: VoidRange, country: string): Promise<Progress> {
   const { rows } = await sql<Progress>`
     with changed as (
       update reports set voided = true
       where id = any(array(
-        select id from reports
-        where target_id = ${targetId} and country_code = ${country}
-          and created_at >= ${from} and created_at < ${to} and not voided
+        select id from ${standingIn(sql`${country}`, range)}
         order by created_at limit ${CHUNK}
       ))
       returning target_id, country_code, created_at, problem_type, counted
@@ -60,7 +66,7 @@ async function voidChunk(
 
 /** Returns how many reports it voided. If it is cut short, running it again does the rest. */
 export async function voidReports(db: Database, clock: Clock, range: VoidRange): Promise<number> {
-  const countries = await reportingCountries(db, range);
+  const countries = (await standingByCountry(db, range)).map(({ code }) => code);
   let voided = 0;
   for (const country of countries) {
     for (let last: Progress = { count: CHUNK, reached: range.from }; last.count === CHUNK;) {
@@ -70,7 +76,8 @@ export async function voidReports(db: Database, clock: Clock, range: VoidRange):
     }
   }
   await raiseRevision(db, 'counts');
-  const pairs = countries.map((countryCode) => ({ targetId: range.targetId, countryCode }));
+  // In every country, since a run that was cut short may have emptied some.
+  const pairs = COUNTRY_CODES.map((countryCode) => ({ targetId: range.targetId, countryCode }));
   await db.pipeline('reports', (line) => refreshSnapshots(line, pairs, clock.now()));
   return voided;
 }

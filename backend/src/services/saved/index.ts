@@ -43,7 +43,7 @@ export function createSaved({ db, clock, catalog, statuses, plans }: Needs): Sav
   async function entriesOf(ids: Iterable<string>): Promise<Entry[]> {
     const entries: Entry[] = [];
     for (const id of ids) {
-      const entry = catalog.services.byId(id) ?? (await catalog.websites.byId(id));
+      const entry = await catalog.find(id);
       if (entry) entries.push(entry);
     }
     return entries;

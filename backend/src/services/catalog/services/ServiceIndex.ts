@@ -1,4 +1,4 @@
-/** The active services and guide picks of one catalog revision, in memory. */
+/** The active services of one catalog revision, in memory. */
 
 import { hash } from 'node:crypto';
 import { setImmediate as pause } from 'node:timers/promises';
@@ -8,10 +8,11 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../../../db/tables';
 import type { ServiceTable } from '../../../db/tables/catalog';
 import { chunksOf } from '../../../support/chunks';
-import { displayDomain, parseDomain } from '../domain';
+import { displayDomain } from '../displayDomain';
+import { parseDomain } from '../domain';
 import { readInPages } from '../readInPages';
 import { exploreOrder } from './exploreOrder';
-import { ServiceSearch, type Scope } from './ServiceSearch';
+import { ServiceSearch, type Scope } from '../search/ServiceSearch';
 import { obscurity, type ListedService } from './standing';
 
 type Row = Selectable<ServiceTable>;
@@ -45,8 +46,6 @@ export class ServiceIndex {
     sizeCalculation: (list) => list.length + 1,
   });
 
-  private constructor(private readonly picks: { countryCode: string; serviceId: string }[]) {}
-
   static async load(db: Db): Promise<ServiceIndex> {
     const active = db.selectFrom('services').selectAll().where('active', '=', true).orderBy('slug');
     const rows = await readInPages<Row>((size, last) =>
@@ -57,8 +56,7 @@ export class ServiceIndex {
     );
     rows.sort((a, b) => a.tier - b.tier || a.position - b.position);
 
-    const picks = await db.selectFrom('guidePicks').selectAll().orderBy('position').execute();
-    const index = new ServiceIndex(picks);
+    const index = new ServiceIndex();
     await inSlices(rows, (row) => index.add(row));
     index.searchable = inSlices(index.listed, (service) =>
       index.search.add(service, rows[service.place] as Row),
@@ -120,12 +118,6 @@ export class ServiceIndex {
 
   iconPath(file: string): string | undefined {
     return this.icons.get(file);
-  }
-
-  guide(country: string): ServiceEntry[] {
-    return this.picks
-      .filter((pick) => pick.countryCode === country)
-      .flatMap((pick) => this.byId(pick.serviceId) ?? []);
   }
 
   /** For a country without a guide: the leading service of each of five categories. */

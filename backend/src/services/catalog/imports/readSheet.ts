@@ -2,7 +2,7 @@
 
 import { CsvError, parse, type InfoRecord } from 'csv-parse/sync';
 import { OperatorError } from '../../../support/errors';
-import { DELIMITERS, isBlank, LINE_ENDS } from '../importedFile';
+import { DELIMITERS, isBlank, LINE_ENDS } from './importedFile';
 import { fieldOf, type Field } from './sheetColumns';
 
 export interface SheetRow {

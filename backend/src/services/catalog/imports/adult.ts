@@ -3,7 +3,7 @@
  * the domain is still found by exact match.
  */
 
-import { unicodeSpelling } from './spelling';
+import { unicodeSpelling } from '../websites/spelling';
 
 const anyOf = (patterns: string): string => patterns.trim().split(/\s+/).join('|');
 

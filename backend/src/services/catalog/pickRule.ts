@@ -2,18 +2,11 @@
 
 import type { Category } from '@outage/contract';
 import { exclusively } from '../../db/locks';
+import { raiseRevision } from '../../db/revisions';
 import type { Db } from '../../db/tables';
 import type { CatalogTables } from '../../db/tables/catalog';
 
 type StalePick = CatalogTables['guidePicks'] & { active: boolean };
-
-/** Makes every process reload its picks. */
-export async function announcePicks(trx: Db): Promise<void> {
-  await trx
-    .updateTable('installation')
-    .set((eb) => ({ servicesRevision: eb('servicesRevision', '+', 1) }))
-    .execute();
-}
 
 /** The countries in which this service is picked beside another of that category. */
 export async function guidesThatClash(db: Db, id: string, category: Category): Promise<string[]> {
@@ -62,6 +55,6 @@ export async function settlePicks(db: Db): Promise<void> {
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
-    await announcePicks(trx);
+    await raiseRevision(trx, 'picks');
   });
 }

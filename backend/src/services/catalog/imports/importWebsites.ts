@@ -1,13 +1,14 @@
 /** Streams rank lists into the catalog. Each batch stands alone, so an import can be run again. */
 
+import { raiseRevision } from '../../../db/revisions';
 import type { Db } from '../../../db/tables';
 import { checkpoint, vacuum } from '../../../db/upkeep';
 import { OperatorError } from '../../../support/errors';
-import { addWebsites, type NewWebsite } from './addWebsites';
+import { addWebsites, type NewWebsite } from '../websites/addWebsites';
 import { looksAdult } from './adult';
 import { openLists, type ListStream } from './listFile';
 import { listRows, type RefusedRow } from './listRows';
-import { LAST, type RankedDomain } from './order';
+import { LAST, type RankedDomain } from '../websites/order';
 
 export interface RefusedRows {
   count: number;
@@ -102,10 +103,7 @@ export class WebsiteImport {
 
   /** Tells running servers. The vacuum lets a prefix search read its index alone. */
   private async publish(): Promise<void> {
-    await this.db
-      .updateTable('installation')
-      .set((eb) => ({ websitesRevision: eb('websitesRevision', '+', 1) }))
-      .execute();
+    await raiseRevision(this.db, 'websites');
     await vacuum(this.db);
     await checkpoint(this.db);
   }

@@ -1,7 +1,7 @@
 /** What the importers share about a table saved as text. */
 
 import { stat } from 'node:fs/promises';
-import { OperatorError } from '../../support/errors';
+import { OperatorError } from '../../../support/errors';
 
 export const DELIMITERS = [',', ';', '\t'];
 export const LINE_ENDS = ['\r\n', '\n', '\r'];

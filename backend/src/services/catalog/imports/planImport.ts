@@ -5,7 +5,7 @@ import type { ServiceFields } from '@outage/contract';
 import anyAscii from 'any-ascii';
 import { fold } from '../fold';
 import type { SheetRow } from './readSheet';
-import { validService } from './saveServices';
+import { validService } from '../services/validService';
 import { COLUMNS, FIELDS } from './sheetColumns';
 
 export interface PlannedService {

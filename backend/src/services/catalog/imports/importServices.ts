@@ -3,10 +3,9 @@
 import type { Db } from '../../../db/tables';
 import { checkpoint, vacuum } from '../../../db/upkeep';
 import { OperatorError } from '../../../support/errors';
-import { settlePicks } from '../../curation/pickRule';
 import { planImport, type PlannedService } from './planImport';
 import type { Sheet } from './readSheet';
-import { saveServices } from './saveServices';
+import { saveServices } from '../services/saveServices';
 import { FIELDS } from './sheetColumns';
 
 const FAULTS_SHOWN = 20;
@@ -22,7 +21,6 @@ export async function importServices(db: Db, { rows }: Sheet): Promise<PlannedSe
     db,
     services.map(({ fields }) => fields),
   );
-  await settlePicks(db);
   await vacuum(db);
   await checkpoint(db);
   return services;

@@ -3,17 +3,10 @@
 import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
 import { OperatorError } from '../../../support/errors';
-import {
-  decodeUtf8,
-  DELIMITERS,
-  headingOf,
-  isBlank,
-  LINE_ENDS,
-  wholeNumber,
-} from '../importedFile';
+import { decodeUtf8, DELIMITERS, headingOf, isBlank, LINE_ENDS, wholeNumber } from './importedFile';
 import { parseDomain } from '../domain';
 import type { ListStream } from './listFile';
-import { LAST, type RankedDomain } from './order';
+import { LAST, type RankedDomain } from '../websites/order';
 
 export interface RefusedRow {
   cause: string;

@@ -5,7 +5,7 @@ import { Costs } from './Costs';
 import { KeyTree, type OnMatch } from './KeyTree';
 import { readingsOf, type Reading } from './readings';
 import { byEar, searchKeys, type Names } from './searchKeys';
-import { obscurity, type ListedService } from './standing';
+import { obscurity, type ListedService } from '../services/standing';
 
 export interface Scope {
   country?: string;

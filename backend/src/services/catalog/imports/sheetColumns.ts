@@ -2,7 +2,7 @@
 
 import type { ServiceFields } from '@outage/contract';
 import { z } from 'zod';
-import { headingOf, wholeNumber } from '../importedFile';
+import { headingOf, wholeNumber } from './importedFile';
 
 export type Field = keyof ServiceFields;
 
