@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDomainCheck } from '../hooks/useCatalog';
 import { useOpenEntry } from '../navigation/useAppNavigation';
-import { Button, Card, Stack, Type } from './ui';
+import { OfferCard } from './OfferCard';
 
 export function DomainOffer({
   domain,
@@ -17,18 +17,13 @@ export function DomainOffer({
   const open = useOpenEntry(country);
   const check = useDomainCheck();
   return (
-    <Card>
-      <Stack gap={4}>
-        <Type variant="title">{t('search.unlisted', { domain })}</Type>
-        <Type tone="softInk">{t('search.unlistedText')}</Type>
-      </Stack>
-      <Button
-        compact
-        kind="solid"
-        label={t('search.check')}
-        busy={check.isPending}
-        onPress={() => check.mutate(domain, { onSuccess: open })}
-      />
-    </Card>
+    <OfferCard
+      title={t('search.unlisted', { domain })}
+      text={t('search.unlistedText')}
+      kind="solid"
+      label={t('search.check')}
+      busy={check.isPending}
+      onPress={() => check.mutate(domain, { onSuccess: open })}
+    />
   );
 }

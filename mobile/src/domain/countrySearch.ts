@@ -1,27 +1,15 @@
 /** Finds countries by English name, native name, alias or code, whatever the case and accents. */
 
+import { withPlainLetters } from '@outage/contract/rules';
 import { COUNTRIES, type Country } from './countries';
 
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowels. Indic marks are letters. */
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
 const IGNORED = /[.'’‘ʼʻ`()\u200b-\u200f]/g;
 
-/** Letters that Unicode does not take apart into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ı: 'i',
-  ß: 'ss',
-  ø: 'o',
-  ə: 'e',
-  æ: 'ae',
-  đ: 'd',
-  ł: 'l',
-  ς: 'σ',
-};
-
 function fold(text: string): string {
   const bare = text.normalize('NFKD').toLowerCase().replace(ACCENTS, '').replace(IGNORED, '');
-  const plain = Array.from(bare, (letter) => PLAIN_LETTERS[letter] ?? letter).join('');
-  return plain
+  return withPlainLetters(bare)
     .replace(/&/g, ' and ')
     .replace(/[\s,/-]+/g, ' ')
     .replace(/^st /, 'saint ')

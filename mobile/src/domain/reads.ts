@@ -19,6 +19,10 @@ export interface Stamped<Item> {
   stamp: Stamp;
 }
 
+export function stamped<Item>(items: Item[], stamp: Stamp): Stamped<Item>[] {
+  return items.map((item) => ({ item, stamp }));
+}
+
 export type FailureKind =
   /** The device has no network. */
   | 'offline'

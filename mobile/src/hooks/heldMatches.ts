@@ -1,7 +1,7 @@
 /** Searches the rows that the device already holds, for when the server is slow or out of reach. */
 
 import type { EntryRow, Home, List } from '@outage/contract';
-import type { Reply, Stamp } from '../domain/reads';
+import type { Reply, Stamped } from '../domain/reads';
 import type { Detail } from '../services/catalogApi';
 import { queryClient } from '../services/queryClient';
 
@@ -17,7 +17,7 @@ function rowsIn({ body }: Held): EntryRow[] {
 
 const squeeze = (text: string): string => text.toLowerCase().replace(/\s/g, '');
 
-export function heldMatches(term: string, country: string): { row: EntryRow; stamp: Stamp }[] {
+export function heldMatches(term: string, country: string): Stamped<EntryRow>[] {
   const catalogUrl = new RegExp(`^/(home|services|websites/).*[?&]country=${country}`);
   const replies = queryClient
     .getQueriesData<Held>({ predicate: ({ queryKey }) => catalogUrl.test(String(queryKey[0])) })
@@ -26,7 +26,7 @@ export function heldMatches(term: string, country: string): { row: EntryRow; sta
   const matches = replies.flatMap((stamp) =>
     rowsIn(stamp)
       .filter(({ name }) => squeeze(name).includes(squeeze(term)))
-      .map((row) => [row.id, { row, stamp }] as const),
+      .map((item) => [item.id, { item, stamp }] as const),
   );
   // Of two rows for one entry, the map keeps the later.
   return [...new Map(matches).values()].slice(0, SHOWN);

@@ -1,13 +1,12 @@
 /** The catalogs as screens read them, and the one write that adds to them. */
 
 import type { About, Home, SearchResults, WebsiteEntry } from '@outage/contract';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { Read, RequestFailure } from '../domain/reads';
+import type { Read } from '../domain/reads';
 import { catalogApi } from '../services/catalogApi';
 import { queryClient } from '../services/queryClient';
-import { toastFailure } from './toasts';
 import { useCountry } from './useCountry';
 import { useRead } from './useRead';
+import { useWrite, type Write } from './useWrite';
 
 export function useHome(): Read<Home> {
   return useRead(catalogApi.home(useCountry()));
@@ -21,11 +20,11 @@ export function useAbout(): Read<About> {
   return useRead(catalogApi.about());
 }
 
-export function useDomainCheck(): UseMutationResult<WebsiteEntry, RequestFailure, string> {
-  return useMutation({
-    mutationFn: catalogApi.checkDomain,
+export function useDomainCheck(): Write<string, WebsiteEntry> {
+  return useWrite(async (domain: string) => {
+    const entry = await catalogApi.checkDomain(domain);
     // Searches and links that found nothing a moment ago now have an answer.
-    onSuccess: () => void queryClient.invalidateQueries(),
-    onError: (failure) => toastFailure(failure),
+    void queryClient.invalidateQueries();
+    return entry;
   });
 }

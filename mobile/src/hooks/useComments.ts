@@ -13,6 +13,8 @@ import { usePersonalRead, useSignedIn } from './useAccount';
 import { usePagedRead, type PagedRead } from './useRead';
 import { useWrite, type Write } from './useWrite';
 
+export type { Flaggable };
+
 export interface Thread extends Omit<PagedRead<Comment>, 'rows'> {
   /** Newest first. Undefined until the first page is there. */
   comments: Comment[] | undefined;

@@ -2,6 +2,7 @@
 
 import type { EntryRow } from '@outage/contract';
 import { WEBSITE_QUERY_MINIMUM, WEBSITE_RESULT_LIMIT, type Category } from '@outage/contract/rules';
+import { stamped } from '../domain/reads';
 import { catalogApi } from '../services/catalogApi';
 import { useCountry } from './useCountry';
 import { usePagedRead, useRead, type PagedRead } from './useRead';
@@ -37,11 +38,10 @@ export function useExplore({ catalog, category }: Filter, term: string): Explore
   if (!searchesWebsites) return { reads: [], rows: [], loadingMore: false };
   if (!websites.reply) return { reads: [websites], rows: undefined, loadingMore: false };
 
-  const stamp = websites.reply;
-  const { service, items, checkable } = stamp.body;
+  const { service, items, checkable } = websites.reply.body;
   return {
     reads: [websites],
-    rows: (service ? [service, ...items] : items).map((item) => ({ item, stamp })),
+    rows: stamped<EntryRow>(service ? [service, ...items] : items, websites.reply),
     loadingMore: false,
     checkable: checkable ?? undefined,
     capped: items.length >= WEBSITE_RESULT_LIMIT,

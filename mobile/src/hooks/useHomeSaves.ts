@@ -2,7 +2,7 @@
 
 import type { EntryRow, Home } from '@outage/contract';
 import { worstFirst } from '../domain/freshness';
-import type { Read, Stamped } from '../domain/reads';
+import { stamped, type Read, type Stamped } from '../domain/reads';
 import { readingKey, useReadings } from '../stores/readings';
 import { useSignedIn } from './useAccount';
 import { useCountry } from './useCountry';
@@ -11,8 +11,7 @@ import { useAccountSaves, useDeviceSaves, type SavedRows } from './useSaved';
 /** A guest's take their states from Home's reply, and only the rest are asked for, after it. */
 export function useHomeSaves({ reply }: Read<Home>): SavedRows {
   const signedIn = useSignedIn();
-  const onHome =
-    reply && [...reply.body.picks, ...reply.body.trending].map((item) => ({ item, stamp: reply }));
+  const onHome = reply && stamped([...reply.body.picks, ...reply.body.trending], reply);
   const account = useAccountSaves();
   const device = useDeviceSaves(onHome, !signedIn && reply !== undefined);
   return signedIn ? account : device;

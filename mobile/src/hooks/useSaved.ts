@@ -2,7 +2,7 @@
 
 import type { Entry, EntryRow } from '@outage/contract';
 import { addressOf } from '../domain/entries';
-import type { Read, Stamped } from '../domain/reads';
+import { stamped, type Read, type Stamped } from '../domain/reads';
 import { catalogApi, type Detail } from '../services/catalogApi';
 import { savedApi } from '../services/savedApi';
 import { useKeptEntries } from '../stores/keptEntries';
@@ -18,8 +18,8 @@ export interface SavedRows {
 
 export function useAccountSaves(): SavedRows {
   const read = usePersonalRead(savedApi.list(useCountry()));
-  const stamp = read.reply;
-  return { reads: [read], rows: stamp?.body.items.map((item) => ({ item, stamp })) };
+  const { reply } = read;
+  return { reads: [read], rows: reply && stamped(reply.body.items, reply) };
 }
 
 /** Without a reply it reads Unknown, and any badge seen elsewhere is newer. */

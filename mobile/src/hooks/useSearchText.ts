@@ -1,6 +1,7 @@
 /** The text of a search field, and the term that it settles on when typing pauses. */
 
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { searchTerm } from '../domain/searchTerm';
 
 const TYPING_PAUSE = 200;
@@ -13,10 +14,6 @@ export interface SearchText {
 
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
-  const [term, setTerm] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setTerm(searchTerm(text)), text === '' ? 0 : TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return { text, setText, term };
+  const [settled] = useDebounce(text, text === '' ? 0 : TYPING_PAUSE);
+  return { text, setText, term: searchTerm(settled) };
 }

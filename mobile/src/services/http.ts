@@ -69,8 +69,9 @@ export async function send<Body>(request: AxiosRequestConfig): Promise<Reply<Bod
   return { body: response.data, fetchedAt, servedAt };
 }
 
-/** A write whose reply needs no stamp. The server refuses an empty body that names a type. */
+/** A write whose reply needs no stamp. */
 export async function write<Body>(method: string, url: string, data?: object): Promise<Body> {
+  // Without a body, axios would name a form's type, which the server refuses.
   const headers = data ? {} : { 'Content-Type': false };
   return (await send<Body>({ method, url, data, headers })).body;
 }

@@ -14,8 +14,8 @@ import { BLANK_DRAFT, draftOf, fieldsOf, type ServiceDraft } from './serviceDraf
 const TIERS = {
   1: '1 · Household name',
   2: '2 · Well known',
-  3: '3 · Known',
-  4: '4 · Niche',
+  3: '3 · Niche',
+  4: '4 · Long tail, a known brand',
   5: '5 · Long tail',
 };
 

@@ -1,14 +1,20 @@
 /** One toggle for each saved service that allows alerts. */
 
 import type { AlertPref, Entry } from '@outage/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogoTile } from '../../components/LogoTile';
 import { RowCard, Section, ToggleRow, Type } from '../../components/ui';
 import { useEntitlement } from '../../hooks/useAccount';
 import { useAlertToggle } from '../../hooks/useAlerts';
 
-function ServiceToggle({ entry, enabled }: { entry: Entry; enabled: boolean }): ReactElement {
+const ServiceToggle = memo(function ServiceToggle({
+  entry,
+  enabled,
+}: {
+  entry: Entry;
+  enabled: boolean;
+}): ReactElement {
   const { mutate, isPending, variables } = useAlertToggle(entry.id);
   return (
     <ToggleRow
@@ -19,7 +25,7 @@ function ServiceToggle({ entry, enabled }: { entry: Entry; enabled: boolean }): 
       onChange={mutate}
     />
   );
-}
+});
 
 interface Props {
   saved: Entry[];

@@ -3,12 +3,11 @@
 import type { Comment } from '@outage/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlagSheet } from '../../components/FlagSheet';
 import { PromptSheet } from '../../components/PromptSheet';
 import { PublicText } from '../../components/PublicText';
-import { SignInSheet } from '../../components/SignInPrompt';
 import { WriteButton } from '../../components/WriteButton';
-import { useSignedIn } from '../../hooks/useAccount';
-import { useBlocking, useDeleteComment, useFlag } from '../../hooks/useComments';
+import { useBlocking, useDeleteComment } from '../../hooks/useComments';
 
 function Deletion({ id }: Comment): ReactElement {
   const { t } = useTranslation();
@@ -22,14 +21,11 @@ function Deletion({ id }: Comment): ReactElement {
 
 function Objection({ id, author }: Comment): ReactElement {
   const { t } = useTranslation();
-  const flag = useFlag('comments', id);
   const block = useBlocking('block', author);
-  if (!useSignedIn()) return <SignInSheet heading={t('flag.prompt')} text={t('flag.text')} />;
   return (
-    <PromptSheet heading={t('comments.by', { author })} text={t('flag.text')}>
-      <WriteButton label={t('flag.action')} write={flag} />
+    <FlagSheet kind="comments" id={id} heading={t('comments.by', { author })}>
       <WriteButton kind="outlined" label={t('blocks.block')} write={block} />
-    </PromptSheet>
+    </FlagSheet>
   );
 }
 

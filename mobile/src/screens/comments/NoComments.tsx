@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '../../components/Awaiting';
+import { Awaiting } from '../../components/Awaiting';
 import { Placeholder, Type } from '../../components/ui';
 import type { Thread } from '../../hooks/useComments';
 
@@ -11,12 +11,9 @@ export function NoComments({ comments, reads, hasMore }: Thread): ReactElement |
   if (comments) {
     return comments.length > 0 || hasMore ? null : <Type tone="softInk">{t('comments.none')}</Type>;
   }
-  if (reads.some(({ failure }) => failure)) {
-    return <Type tone="softInk">{t('comments.missing')}</Type>;
-  }
   return (
-    <Loading>
+    <Awaiting reads={reads} missing={t('comments.missing')}>
       <Placeholder height={64} />
-    </Loading>
+    </Awaiting>
   );
 }

@@ -3,9 +3,9 @@
 import type { Entry } from '@outage/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '../../components/Awaiting';
 import { BackRow } from '../../components/BackRow';
 import { kindKey } from '../../components/EntryItem';
+import { Loading } from '../../components/Loading';
 import { LogoTile } from '../../components/LogoTile';
 import { Page } from '../../components/Page';
 import { SaveButton } from '../../components/SaveButton';

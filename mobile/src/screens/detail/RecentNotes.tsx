@@ -3,25 +3,25 @@
 import type { Report } from '@outage/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '../../components/Awaiting';
+import { Awaiting } from '../../components/Awaiting';
+import { FlagSheet } from '../../components/FlagSheet';
 import { PublicText } from '../../components/PublicText';
 import { Button, Placeholder, RowCard, Section, Type } from '../../components/ui';
 import type { Read } from '../../domain/reads';
 import { countryInSentence } from '../../i18n/countryName';
 import { useOwnReport } from '../../stores/ownReports';
-import { NoteFlag } from './NoteFlag';
 
 const SHOWN_AT_FIRST = 5;
 
 function Note({ report, own }: { report: Report; own: boolean }): ReactElement {
   const { t } = useTranslation();
-  const flag = { icon: 'flag', label: t('flag.note'), sheet: <NoteFlag id={report.id} /> } as const;
+  const sheet = <FlagSheet kind="reports" id={report.id} heading={t('flag.noteHeading')} />;
   return (
     <PublicText
       title={t(`problem.${report.problemType}`)}
       createdAt={report.createdAt}
       text={report.note ?? ''}
-      action={own ? undefined : flag}
+      action={own ? undefined : { icon: 'flag', label: t('flag.note'), sheet }}
     />
   );
 }
@@ -41,11 +41,10 @@ export function RecentNotes({ read, notes, targetId, country }: Props): ReactEle
   const hidden = (notes?.length ?? 0) - shown.length;
   return (
     <Section label={t('detail.notes')}>
-      {!notes && read.failure && <Type tone="softInk">{t('detail.notesMissing')}</Type>}
-      {!notes && !read.failure && (
-        <Loading>
+      {!notes && (
+        <Awaiting reads={[read]} missing={t('detail.notesMissing')}>
           <Placeholder height={64} />
-        </Loading>
+        </Awaiting>
       )}
       {notes?.length === 0 && (
         <Type tone="softInk">{t('detail.noNotes', { country: countryInSentence(country) })}</Type>

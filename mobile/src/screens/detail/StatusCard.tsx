@@ -4,7 +4,7 @@ import type { Entry, Status } from '@outage/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Loading } from '../../components/Awaiting';
+import { Loading } from '../../components/Loading';
 import { STATE_LOOKS, StateBadge } from '../../components/StateBadge';
 import { Card, Icon, Placeholder, Stack, TextLink, Type, type IconName } from '../../components/ui';
 import { openOutside } from '../../hooks/openOutside';

@@ -3,9 +3,10 @@
 import { CATEGORIES, WEBSITE_RESULT_LIMIT, type Category } from '@outage/contract/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting, Loading } from '../../components/Awaiting';
+import { Awaiting } from '../../components/Awaiting';
 import { DomainOffer } from '../../components/DomainOffer';
 import { EntryItem } from '../../components/EntryItem';
+import { Loading } from '../../components/Loading';
 import { Page } from '../../components/Page';
 import {
   FilterPills,

@@ -2,7 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Stack, Type } from '../../components/ui';
+import { OfferCard } from '../../components/OfferCard';
+import { Section } from '../../components/ui';
 import { useEntitlement, useSignedIn } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -15,18 +16,13 @@ export function HouseAd(): ReactElement | null {
   if (adFree ?? signedIn) return null;
   return (
     <Section label={t('ad.label')}>
-      <Card>
-        <Stack gap={4}>
-          <Type variant="title">{t('ad.title')}</Type>
-          <Type tone="softInk">{t('ad.text')}</Type>
-        </Stack>
-        <Button
-          compact
-          kind="outlined"
-          label={t('ad.action')}
-          onPress={() => navigation.navigate('Plans')}
-        />
-      </Card>
+      <OfferCard
+        title={t('ad.title')}
+        text={t('ad.text')}
+        kind="outlined"
+        label={t('ad.action')}
+        onPress={() => navigation.navigate('Plans')}
+      />
     </Section>
   );
 }

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../components/Awaiting';
 import { DomainOffer } from '../../components/DomainOffer';
 import { EntryGroup } from '../../components/EntryGroup';
-import { EntryItem } from '../../components/EntryItem';
-import { EmptyState, RowCard, Section } from '../../components/ui';
-import type { Read } from '../../domain/reads';
+import { EmptyState, Section } from '../../components/ui';
+import { stamped, type Read } from '../../domain/reads';
 import { heldMatches } from '../../hooks/heldMatches';
 import { useCountry } from '../../hooks/useCountry';
 
@@ -23,11 +22,7 @@ function HeldMatches({ matches, term }: Props): ReactElement {
   if (held.length === 0) return <Awaiting reads={[matches]} rows={3} />;
   return (
     <Section label={t('search.onDevice')}>
-      <RowCard>
-        {held.map(({ row, stamp }) => (
-          <EntryItem key={row.id} row={row} stamp={stamp} />
-        ))}
-      </RowCard>
+      <EntryGroup rows={held} />
     </Section>
   );
 }
@@ -45,7 +40,7 @@ export function SearchMatches({ matches, term }: Props): ReactElement {
   const section = (label: string, rows: EntryRow[]): ReactElement | false =>
     rows.length > 0 && (
       <Section label={label}>
-        <EntryGroup rows={rows} stamp={reply} />
+        <EntryGroup rows={stamped(rows, reply)} />
       </Section>
     );
   return (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryGroup } from '../../components/EntryGroup';
 import { Card, Section, Type } from '../../components/ui';
-import type { Reply } from '../../domain/reads';
+import { stamped, type Reply } from '../../domain/reads';
 import { useCountry } from '../../hooks/useCountry';
 import { countryInSentence } from '../../i18n/countryName';
 
@@ -17,8 +17,7 @@ export function Trending({ home }: { home: Reply<Home> }): ReactElement {
     <Section label={t('home.trending')} aside={t('home.lastHour')}>
       {trending.length > 0 ? (
         <EntryGroup
-          rows={trending}
-          stamp={home}
+          rows={stamped(trending, home)}
           metaOf={({ hourCount }) => t('common.reports', { count: hourCount })}
         />
       ) : (

@@ -1,7 +1,7 @@
 /** A saved entry. A swipe to the left removes it, and so does the button at its end. */
 
 import type { EntryRow } from '@outage/contract';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,7 +22,7 @@ function Underside(): ReactElement {
   );
 }
 
-export function SavedRow({
+export const SavedRow = memo(function SavedRow({
   item,
   stamp,
   shelf,
@@ -64,7 +64,7 @@ export function SavedRow({
       </Stack>
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   underside: { justifyContent: 'center', paddingHorizontal: SPACING.margin },

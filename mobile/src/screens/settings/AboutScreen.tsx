@@ -5,18 +5,9 @@ import { STATES } from '@outage/contract/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BackRow } from '../../components/BackRow';
-import { Page } from '../../components/Page';
 import { StateBadge } from '../../components/StateBadge';
-import {
-  RowCard,
-  ScreenHeader,
-  ScreenScroll,
-  Section,
-  Stack,
-  TextLink,
-  Type,
-} from '../../components/ui';
+import { SubPage } from '../../components/SubPage';
+import { RowCard, Section, Stack, TextLink, Type } from '../../components/ui';
 import { openOutside } from '../../hooks/openOutside';
 import { useAbout } from '../../hooks/useCatalog';
 import { SPACING } from '../../theme';
@@ -52,33 +43,29 @@ export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const about = useAbout();
   return (
-    <Page reads={[about]}>
-      <BackRow />
-      <ScreenScroll prose>
-        <ScreenHeader label={t('app.name')} heading={t('about.heading')} />
-        <Section label={t('about.estimates')}>
-          <Type tone="softInk">{t('about.estimatesText')}</Type>
-        </Section>
-        <Section label={t('about.indicators')}>
-          <RowCard>
-            {STATES.map((state) => (
-              <Stack key={state} gap={6} style={styles.row}>
-                <StateBadge state={state} />
-                <Type tone="softInk">{t(`about.meaning.${state}`)}</Type>
-              </Stack>
-            ))}
-          </RowCard>
-        </Section>
-        <Section label={t('about.terms')}>
-          <Type tone="softInk">{t('about.termsText')}</Type>
-        </Section>
-        <Section label={t('about.privacy')}>
-          <Type tone="softInk">{t('about.privacyText')}</Type>
-          <Type tone="softInk">{t('about.accountPrivacyText')}</Type>
-        </Section>
-        {about.reply && <ServerFacts about={about.reply.body} />}
-      </ScreenScroll>
-    </Page>
+    <SubPage label={t('app.name')} heading={t('about.heading')} reads={[about]}>
+      <Section label={t('about.estimates')}>
+        <Type tone="softInk">{t('about.estimatesText')}</Type>
+      </Section>
+      <Section label={t('about.indicators')}>
+        <RowCard>
+          {STATES.map((state) => (
+            <Stack key={state} gap={6} style={styles.row}>
+              <StateBadge state={state} />
+              <Type tone="softInk">{t(`about.meaning.${state}`)}</Type>
+            </Stack>
+          ))}
+        </RowCard>
+      </Section>
+      <Section label={t('about.terms')}>
+        <Type tone="softInk">{t('about.termsText')}</Type>
+      </Section>
+      <Section label={t('about.privacy')}>
+        <Type tone="softInk">{t('about.privacyText')}</Type>
+        <Type tone="softInk">{t('about.accountPrivacyText')}</Type>
+      </Section>
+      {about.reply && <ServerFacts about={about.reply.body} />}
+    </SubPage>
   );
 }
 

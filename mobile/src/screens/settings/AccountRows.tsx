@@ -5,11 +5,11 @@ import type { Plan } from '@outage/contract/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, ListRow, RowCard, Section, Stack, Type, type IconName } from '../../components/ui';
+import { Icon, ListRow, RowCard, Section, Stack, Type } from '../../components/ui';
 import { useSignedIn } from '../../hooks/useAccount';
 import { signOut } from '../../hooks/useEntrance';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme';
+import { LinkRow } from './LinkRow';
 
 function Identity({ profile }: { profile: Profile | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -25,26 +25,6 @@ function Identity({ profile }: { profile: Profile | undefined }): ReactElement {
         )}
       </Stack>
     </Stack>
-  );
-}
-
-interface LinkProps {
-  icon: IconName;
-  title: string;
-  value?: string;
-  to: 'SignIn' | 'Plans' | 'Alerts' | 'Blocked';
-}
-
-function LinkRow({ icon, title, value, to }: LinkProps): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <ListRow
-      title={title}
-      leading={<Icon name={icon} size={16} />}
-      trailing={value !== undefined && <Type tone="softInk">{value}</Type>}
-      chevron
-      onPress={() => navigation.navigate(to)}
-    />
   );
 }
 

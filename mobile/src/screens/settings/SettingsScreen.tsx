@@ -23,6 +23,7 @@ import { countryName } from '../../i18n/countryName';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePreferences } from '../../stores/preferences';
 import { AccountRows } from './AccountRows';
+import { LinkRow } from './LinkRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,12 +40,11 @@ export function SettingsScreen(): ReactElement {
         <AccountRows profile={profile.reply?.body} plan={entitlement.reply?.body.plan} />
         <Section label={t('settings.general')}>
           <RowCard>
-            <ListRow
+            <LinkRow
+              icon="pin"
               title={t('country.heading')}
-              leading={<Icon name="pin" size={16} />}
-              trailing={<Type tone="softInk">{countryName(country)}</Type>}
-              chevron
-              onPress={() => navigation.navigate('Country')}
+              value={countryName(country)}
+              to="Country"
             />
             <ListRow
               title={t('settings.appearance')}
@@ -65,12 +65,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section label={t('settings.information')}>
           <RowCard>
-            <ListRow
-              title={t('settings.about')}
-              leading={<Icon name="info" size={16} />}
-              chevron
-              onPress={() => navigation.navigate('About')}
-            />
+            <LinkRow icon="info" title={t('settings.about')} to="About" />
           </RowCard>
         </Section>
         {signedIn && (

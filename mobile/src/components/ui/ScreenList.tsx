@@ -1,0 +1,20 @@
+/** A screen's scrolling body, as a virtualised list. */
+
+import type { ReactElement } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { Hairline } from './Hairline';
+import { useScrolling, type PullToRefresh } from './useScrolling';
+
+type Props<Item> = FlatListProps<Item> & { pull?: PullToRefresh };
+
+export function ScreenList<Item>({ pull, ...list }: Props<Item>): ReactElement {
+  return (
+    <FlatList
+      {...useScrolling(pull, 0)}
+      ItemSeparatorComponent={Hairline}
+      initialNumToRender={14}
+      windowSize={7}
+      {...list}
+    />
+  );
+}
