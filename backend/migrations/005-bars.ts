@@ -22,5 +22,11 @@ create index report_bars_by_quarter on report_bars (quarter);
 alter table report_counts drop login, drop app_crash, drop website, drop connection,
   drop payments, drop other;
 
+-- Statistics taken during one target's outage would make a country look like the better key.
+alter table report_counts alter target_id set (n_distinct = 1000);
+alter table report_bars alter target_id set (n_distinct = 1000);
+alter table status_snapshots alter target_id set (n_distinct = 1000),
+  alter country_code set (n_distinct = 50);
+
 alter table installation add picks_revision integer not null default 0;
 `;
