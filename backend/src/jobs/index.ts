@@ -13,7 +13,7 @@ export function jobsOf(backend: Backend): Job[] {
     { name: 'lapsed-plans', period: MINUTE, run: () => plans.recheckLapsed() },
     { name: 'alerts', period: 2 * SECOND, run: alerts.dispatch },
     { name: 'prune-expired', period: MINUTE, run: pruneExpired },
-    { name: 'vacuum', period: 5 * MINUTE, run: upkeep.vacuum },
+    { name: 'vacuum', period: MINUTE, run: upkeep.vacuum },
     { name: 'checkpoint', period: MINUTE, run: upkeep.checkpoint },
   ];
 }
