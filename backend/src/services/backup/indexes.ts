@@ -1,4 +1,4 @@
-/** Building an index over all its rows is several times faster than keeping it up as they arrive. */
+/** Building an index over all its rows is faster than keeping it up as they arrive. */
 
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
