@@ -40,14 +40,17 @@ test.each(['report_bars', 'status_snapshots'])(
   },
 );
 
-test('a sweep that cannot count fails, and vouches for nothing', async () => {
-  const noon = await startAfresh(server);
-  server.clock.advance(1000);
-  await run('alter table report_counts rename to away');
-  await expect(server.backend.statuses.sweep()).rejects.toThrow('report_counts');
-  await run('alter table away rename to report_counts');
-  expect(Date.parse((await server.api.get('/health')).body.lastSweepAt)).toBe(noon);
-});
+test.each(['report_counts', 'status_snapshots'])(
+  'a sweep that cannot read %s fails, and vouches for nothing',
+  async (table) => {
+    const noon = await startAfresh(server);
+    server.clock.advance(1000);
+    await run(`alter table ${table} rename to away`);
+    await expect(server.backend.statuses.sweep()).rejects.toThrow(table);
+    await run(`alter table away rename to ${table}`);
+    expect(Date.parse((await server.api.get('/health')).body.lastSweepAt)).toBe(noon);
+  },
+);
 
 test.each(['network_reports', 'reports', 'report_counts', 'report_bars', 'status_snapshots'])(
   'a failed write to %s takes the rest of its batch with it',

@@ -15,6 +15,7 @@ export class NetworkWeights {
   private constructor(private readonly used: Map<string, number>) {}
 
   static async load(line: Line, hashes: (string | null)[], now: number): Promise<NetworkWeights> {
+    if (hashes.every((hash) => hash === null)) return new NetworkWeights(new Map());
     const rows = await line.send(sql<{ hash: string; used: number }>`
       select network_target_hash as hash, count(*)::int as used from network_reports
       where network_target_hash = any(${hashes}::text[]) and minute >= ${firstMinuteOfWindow(now)}

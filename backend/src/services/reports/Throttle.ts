@@ -2,6 +2,7 @@
 
 import { DAY, GUEST_REPORTS_PER_DAY, REPORT_PAUSE, type Report } from '@outage/contract';
 import { sql } from 'kysely';
+import { columnsOf } from '../../db/columns';
 import type { Line } from '../../db/pipeline';
 import { Refusal } from '../../support/errors';
 import type { ReportRecord } from './records';
@@ -42,19 +43,10 @@ export class Throttle {
   private readonly earlier = new Map<string | null, Earlier[]>();
 
   static async load(line: Line, reporters: Reporter[], now: number): Promise<Throttle> {
+    const column = columnsOf(reporters);
     const [byDevice, byUser] = await Promise.all([
-      lastDayOf(
-        line,
-        'device_hash',
-        reporters.map(({ deviceHash }) => deviceHash),
-        now,
-      ),
-      lastDayOf(
-        line,
-        'user_id',
-        reporters.map(({ userId }) => userId),
-        now,
-      ),
+      lastDayOf(line, 'device_hash', column('deviceHash'), now),
+      lastDayOf(line, 'user_id', column('userId'), now),
     ]);
     const throttle = new Throttle();
     for (const report of byDevice) throttle.file(report.deviceHash, report);

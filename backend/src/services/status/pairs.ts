@@ -2,6 +2,7 @@
 
 import { MINUTE, WINDOW_MINUTES } from '@outage/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { columnsOf } from '../../db/columns';
 
 export interface Pair {
   targetId: string;
@@ -21,8 +22,8 @@ export function distinctPairs(pairs: readonly Pair[]): Pair[] {
 
 /** Two array arguments for `unnest`. */
 export function pairColumns(pairs: readonly Pair[]): RawBuilder<unknown> {
-  return sql`${pairs.map((pair) => pair.targetId)}::uuid[],
-    ${pairs.map((pair) => pair.countryCode)}::text[]`;
+  const column = columnsOf(pairs);
+  return sql`${column('targetId')}::uuid[], ${column('countryCode')}::text[]`;
 }
 
 export function minuteOf(time: number): number {
